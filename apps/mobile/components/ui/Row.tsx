@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space, type Space } from '@/theme';
+
+type Props = ViewProps & { gap?: Space; wrap?: boolean; spread?: boolean; top?: boolean };
+
+export const Row = ({ gap = 'sm', wrap, spread, top, style, ...rest }: Props): ReactElement => (
+  <View
+    style={[styles.row, { gap: space[gap] }, wrap && styles.wrap, spread && styles.spread, top && styles.top, style]}
+    {...rest}
+  />
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  top: { alignItems: 'flex-start' },
+});
