@@ -12,9 +12,11 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 export const supersedes = (write: { updatedAt: string }, standing: { updatedAt: string } | undefined): boolean =>
   !standing || write.updatedAt > standing.updatedAt;
 
+export const deletionSchema = z.object({ updatedAt: stampField });
+
 export const editSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('entry'), id: idField, body: entryInputSchema }),
-  z.object({ kind: z.literal('deletion'), id: idField, body: z.object({ updatedAt: stampField }) }),
+  z.object({ kind: z.literal('deletion'), id: idField, body: deletionSchema }),
   z.object({ kind: z.literal('answer'), id: keyField, body: answerInputSchema }),
   z.object({ kind: z.literal('decision'), id: keyField, body: decisionInputSchema }),
 ]);
@@ -32,6 +34,10 @@ export const editOutcomeSchema = z.union([
 
 /** Outcomes come in the order of the edits. A 404 or 409 for the whole call refuses them all. */
 export const editBatchReplySchema = z.object({ outcomes: z.array(editOutcomeSchema) });
+
+export const changesQuerySchema = z.object({
+  since: z._default(z.pipe(z.string().check(z.regex(/^\d{1,9}$/)), z.transform(Number)), 0),
+});
 
 /** `GET /assessments/{id}/changes?since={revision}`: one consistent view of what changed, up to `assessment.revision`. */
 export const changesSchema = z.object({

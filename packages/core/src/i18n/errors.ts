@@ -64,6 +64,10 @@ export const errorTexts = defineTexts({
     en: 'This link has expired or was already used. Ask for a new one.',
     th: 'ลิงก์นี้หมดอายุหรือถูกใช้ไปแล้ว กรุณาขอลิงก์ใหม่',
   },
+  mail_failed: {
+    en: 'The e-mail could not be sent. Try again later, or use a password.',
+    th: 'ส่งอีเมลไม่สำเร็จ กรุณาลองใหม่ภายหลัง หรือเข้าสู่ระบบด้วยรหัสผ่าน',
+  },
   owner_only: { en: 'Only the owner can do this.', th: 'เฉพาะเจ้าขององค์กรเท่านั้นที่ทำได้' },
   not_found: { en: 'This no longer exists, or you have no access to it.', th: 'ไม่พบรายการนี้ หรือคุณไม่มีสิทธิ์เข้าถึง' },
   rate_limited: { en: 'Too many attempts. Wait a few minutes.', th: 'ลองหลายครั้งเกินไป กรุณารอสักครู่' },
@@ -101,6 +105,10 @@ export const errorTexts = defineTexts({
   },
   order_too_large: { en: 'This amount is too large for one order.', th: 'ยอดนี้สูงเกินกว่าจะสั่งซื้อในครั้งเดียว' },
   payment_token_unknown: { en: 'This card was not recognized.', th: 'ไม่รู้จักบัตรนี้' },
+  payment_unsettled: {
+    en: 'The payment is not confirmed yet. Try again in a moment; you will not be charged twice.',
+    th: 'ยังยืนยันการชำระเงินไม่ได้ กรุณาลองอีกครั้งในอีกสักครู่ ระบบจะไม่เรียกเก็บเงินซ้ำ',
+  },
   certificate_not_ready: {
     en: 'Your payment went through. The documents are not ready yet; try again in a moment.',
     th: 'ชำระเงินสำเร็จแล้ว แต่เอกสารยังไม่พร้อม กรุณาลองอีกครั้งในอีกสักครู่',
@@ -114,6 +122,7 @@ export const errorTexts = defineTexts({
     en: 'This PDF has a password. Save a copy without it, or take a photo.',
     th: 'ไฟล์ PDF นี้มีรหัสผ่าน กรุณาบันทึกสำเนาที่ไม่มีรหัสผ่าน หรือถ่ายภาพแทน',
   },
+  document_id_taken: { en: 'Another file was already uploaded under this id.', th: 'มีไฟล์อื่นใช้รหัสเอกสารนี้แล้ว' },
   recognition_busy: {
     en: 'The reader is busy. Try again, or type the value.',
     th: 'ระบบอ่านเอกสารไม่ว่าง กรุณาลองใหม่หรือกรอกค่าเอง',
