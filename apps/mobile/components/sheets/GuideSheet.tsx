@@ -52,7 +52,7 @@ export const GuideSheet = ({ source, onClose, children }: Props): ReactElement =
       {POINTS.map(({ part, icon, tone }) => (
         <Row key={part} top>
           <Icon name={icon} tone={tone} size={22} />
-          <Column grow style={styles.point}>
+          <Column grow>
             <Txt variant="label" tone={tone}>
               {t(texts[part])}
             </Txt>
@@ -66,4 +66,4 @@ export const GuideSheet = ({ source, onClose, children }: Props): ReactElement =
   );
 };
 
-const styles = StyleSheet.create({ printed: { fontFamily: fonts.bold }, point: { gap: 0 } });
+const styles = StyleSheet.create({ printed: { fontFamily: fonts.bold } });
