@@ -41,7 +41,7 @@ export class Scheduler {
   watch(id: string): () => void {
     this.watched.push(id);
     this.runWithin(PULL_EVERY_MS);
-    return () => this.watched.splice(this.watched.indexOf(id), 1);
+    return () => void this.watched.splice(this.watched.indexOf(id), 1);
   }
 
   stop(): void {
