@@ -6,6 +6,7 @@ import { networkInterfaces } from 'node:os';
 import { createApp, type AppOptions } from './app';
 import { openDatabase } from './db/open';
 import { createBackend, type Providers } from './services/backend';
+import { startUpkeep } from './services/upkeep';
 import { StartupError, type Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 10_000;
@@ -60,10 +61,12 @@ export const startServer = async (
   const url = urlOf(server);
   const backend = createBackend(db, { ...settings, PUBLIC_URL: settings.PUBLIC_URL ?? url }, options.providers);
   server.on('request', createApp(backend, options));
+  const stopUpkeep = startUpkeep(backend);
   return {
     url,
     stop: async () => {
       await drain(server);
+      await Promise.all([stopUpkeep(), backend.recognizer.close()]);
       await db.destroy();
     },
   };

@@ -1,4 +1,7 @@
 import {
+  linkRedeemSchema,
+  linkRequestSchema,
+  linkSentSchema,
   loginSchema,
   meSchema,
   profilePatchSchema,
@@ -6,6 +9,7 @@ import {
   signupSchema,
 } from '@footprint/core/contract/accounts';
 import { deleteAccount, logIn, readMe, signUp, updateProfile } from '../services/accounts';
+import { redeemLink, sendLink } from '../services/links';
 import { endSession } from '../services/sessions';
 import { controller } from './controller';
 
@@ -17,6 +21,19 @@ export const signup = controller(
 export const login = controller(
   { summary: 'Sign in with a password', body: loginSchema, reply: signInSchema },
   ({ backend, body }) => logIn(backend, body),
+);
+
+export const requestLink = controller(
+  { summary: 'Mail a sign-in link', body: linkRequestSchema, reply: linkSentSchema, status: 202 },
+  async ({ backend, body }) => {
+    await sendLink(backend, body);
+    return { delivery: backend.mailer.delivery };
+  },
+);
+
+export const redeem = controller(
+  { summary: 'Sign in with a mailed link’s token, once', body: linkRedeemSchema, reply: signInSchema },
+  ({ backend, body }) => redeemLink(backend, body.token),
 );
 
 export const logout = controller({ summary: 'Revoke this token' }, ({ backend, actor }) => endSession(backend, actor));

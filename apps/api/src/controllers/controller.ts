@@ -1,11 +1,9 @@
 import type { Request, Response } from 'express';
 import type * as z from 'zod/mini';
+import type { StoredFile } from '../providers/files';
 import { parseOrRefuse, Refusal } from '../refusal';
 import type { Backend } from '../services/backend';
 import type { Actor } from '../services/sessions';
-
-/** A reply that is a file instead of JSON. */
-export type Download = { name: string; mime: string; bytes: Buffer };
 
 /** What a call takes and gives. Parsing, the reply's type and the OpenAPI description all come from it. */
 export type Signature = {
@@ -31,7 +29,7 @@ type Call<S extends Signature> = {
 };
 
 type Reply<S extends Signature> = S['reply'] extends 'file'
-  ? Download
+  ? StoredFile
   : S['reply'] extends z.ZodMiniType
     ? z.output<S['reply']>
     : unknown;
@@ -47,7 +45,7 @@ const parseParams = (schema: z.ZodMiniObject, { method, params }: Request): unkn
 };
 
 /** Users' files are never rendered on the app's origin, where a script in one could read the token. */
-const sendFile = (response: Response, { name, mime, bytes }: Download): void => {
+const sendFile = (response: Response, { name, mime, bytes }: StoredFile): void => {
   response.attachment(name).type(mime).set('content-security-policy', "default-src 'none'; sandbox").send(bytes);
 };
 
@@ -66,7 +64,7 @@ export const controller = <const S extends Signature>(
       body: body && parseOrRefuse(body, request.body ?? {}),
       file: request.file,
     } as Call<S>);
-    if (reply === 'file') sendFile(response, result as Download);
+    if (reply === 'file') sendFile(response, result as StoredFile);
     else if (reply) response.status(status).json(result);
     else response.status(204).end();
   },

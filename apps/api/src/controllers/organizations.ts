@@ -3,7 +3,7 @@ import {
   organizationPatchSchema,
   organizationSchema,
 } from '@footprint/core/contract/accounts';
-import { createOrganization, updateOrganization } from '../services/organizations';
+import { createOrganization, deleteOrganization, updateOrganization } from '../services/organizations';
 import { controller } from './controller';
 import { byId } from './params';
 
@@ -15,4 +15,9 @@ export const create = controller(
 export const update = controller(
   { summary: 'Change its details (owner)', params: byId, body: organizationPatchSchema, reply: organizationSchema },
   ({ backend, actor, params, body }) => updateOrganization(backend, actor, params.id, body),
+);
+
+export const remove = controller(
+  { summary: 'Delete it with all its assessments and files (owner)', params: byId },
+  ({ backend, actor, params }) => deleteOrganization(backend, actor, params.id),
 );

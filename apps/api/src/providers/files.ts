@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+export type StoredFile = { name: string; mime: string; bytes: Buffer };
+
 /** Keys are paths with `/`, made by the server from its own ids and never from a user's text. */
 export type FileStore = {
   /** Resolves once the file is on the disk. A reader sees all of it or none. */

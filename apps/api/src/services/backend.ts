@@ -1,18 +1,43 @@
 import { join } from 'node:path';
 import type { Db } from '../db/tables';
 import { folderStore, type FileStore } from '../providers/files';
+import { outboxMailer, smtpMailer, type Mailer } from '../providers/mail';
+import { localGateway, type PaymentGateway } from '../providers/payment';
+import { fixedRecognizer } from '../providers/recognition/fixedRecognizer';
+import { createLocalRecognizer } from '../providers/recognition/localRecognizer';
+import type { Recognizer } from '../providers/recognition/recognizer';
+import { fixedSuggester, tableSuggester, type Suggester } from '../providers/suggestion';
 import type { Settings } from '../settings';
+import type { CertificateRenderer } from './certificates';
 import { DraftTotals } from './draftTotals';
 
-export type Providers = { files: FileStore };
+export type Providers = {
+  files: FileStore;
+  mailer: Mailer;
+  payments: PaymentGateway;
+  recognizer: Recognizer;
+  suggest: Suggester;
+  renderCertificate: CertificateRenderer;
+};
 
 /** What every service works with. */
 export type Backend = Providers & { db: Db; settings: Settings & { PUBLIC_URL: string }; draftTotals: DraftTotals };
 
-export const createBackend = (db: Db, settings: Backend['settings'], providers?: Partial<Providers>): Backend => ({
+const providersFor = ({ DATA_DIR, SMTP_URL, MAIL_FROM, PUBLIC_URL, AI_PROVIDER }: Backend['settings']): Providers => ({
+  files: folderStore(join(DATA_DIR, 'files')),
+  mailer: SMTP_URL
+    ? smtpMailer(SMTP_URL, MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`)
+    : outboxMailer(folderStore(join(DATA_DIR, 'outbox'))),
+  payments: localGateway,
+  recognizer: AI_PROVIDER === 'fixed' ? fixedRecognizer : createLocalRecognizer(),
+  suggest: AI_PROVIDER === 'fixed' ? fixedSuggester : tableSuggester,
+  renderCertificate: () => Promise.reject(new Error('No renderer')),
+});
+
+export const createBackend = (db: Db, settings: Backend['settings'], replaced?: Partial<Providers>): Backend => ({
   db,
   settings,
   draftTotals: new DraftTotals(),
-  files: folderStore(join(settings.DATA_DIR, 'files')),
-  ...providers,
+  ...providersFor(settings),
+  ...replaced,
 });

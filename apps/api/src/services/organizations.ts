@@ -42,3 +42,16 @@ export const updateOrganization = (
       .execute();
     return { ...organization, ...patch };
   });
+
+/** Removes every row and file of the organization. Its people keep their accounts. */
+export const deleteOrganization = async ({ db, files }: Backend, actor: Actor, id: string): Promise<void> => {
+  requireRole(actor, id, 'owner');
+  await inTransaction(db, async (tx) => {
+    await lockOrganization(tx, id);
+    // Deleting locks each assessment, so no order can start between this check and the commit.
+    const deleted = await tx.deleteFrom('assessments').where('orgId', '=', id).returning('status').execute();
+    if (deleted.some(({ status }) => status === 'offset_pending')) throw new Refusal('order_pending');
+    await tx.deleteFrom('organizations').where('id', '=', id).execute();
+  });
+  await files.remove(id);
+};

@@ -108,6 +108,7 @@ export const inviteSchema = z.object({
 
 export type Role = z.infer<typeof roleField>;
 export type Signup = z.infer<typeof signupSchema>;
+export type LinkRequest = z.infer<typeof linkRequestSchema>;
 export type ProfilePatch = z.infer<typeof profilePatchSchema>;
 export type User = z.infer<typeof userSchema>;
 export type Organization = z.infer<typeof organizationSchema>;

@@ -21,13 +21,15 @@ export const documentSchema = z.object({
   uploadedBy: z.string(),
 });
 
-export const scanRequestSchema = z.object({ documentId: idField, factorId: z.optional(keyField) });
+export const scanRequestSchema = z.object({ documentId: idField, factorId: z.nullish(keyField) });
 
 /** A proposal, never a value: only the user's confirmation writes an entry. */
 export const scanSchema = z.object({
   quantity: z.nullable(z.string()),
   unit: z.nullable(unitField),
   date: z.nullable(z.string()),
+  /** The month that the bill is for, as YYYY-MM, where it names one. */
+  month: z.nullable(z.string()),
   text: z.string(),
 });
 
@@ -35,4 +37,6 @@ export const suggestRequestSchema = z.object({ sector: sectorField, employeeCoun
 export const suggestionSchema = z.object({ factorIds: z.array(z.string()) });
 
 export type Document = z.infer<typeof documentSchema>;
+export type UploadFields = z.infer<typeof uploadFieldsSchema>;
+export type ScanRequest = z.infer<typeof scanRequestSchema>;
 export type Scan = z.infer<typeof scanSchema>;

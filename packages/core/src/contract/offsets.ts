@@ -7,7 +7,7 @@ const offsetTypeField = z.enum(['neutral', 'partial']);
 export const orderInputSchema = z.object({
   assessmentId: idField,
   type: offsetTypeField,
-  tonnes: z.optional(z.int()),
+  tonnes: z.nullish(z.int()),
 });
 export const paymentInputSchema = z.object({ paymentToken: keyField });
 
@@ -32,6 +32,10 @@ export const offsetQuoteSchema = z.object({
 });
 
 export const certificateKindField = z.enum(['declaration', 'receipt', 'summary']);
+
+/** The documents of a paid order, the main one first. Only Neutral has a declaration. */
+export const certificateKindsOf = (type: OffsetType): [CertificateKind, ...CertificateKind[]] =>
+  type === 'neutral' ? ['declaration', 'receipt', 'summary'] : ['receipt', 'summary'];
 
 export const certificateSchema = z.object({
   id: z.string(),

@@ -2,9 +2,6 @@ import { product, wholeTonnes, type DecimalString } from '../calculation/decimal
 import type { ErrorCode } from '../i18n/errors';
 import type { OffsetOrder, OrderInput } from './offsets';
 
-// The specification stores tonnes and baht as integers, and PostgreSQL's hold no more than this.
-const LARGEST_INTEGER = 2 ** 31 - 1;
-
 type Priced = Pick<OffsetOrder, 'tonnes' | 'amountThb'> | { refused: ErrorCode };
 
 /** Neutral buys the footprint rounded up, whatever is asked for. Partial buys from 1 tonne up to that. */
@@ -18,6 +15,7 @@ export const priceOrder = (
   const tonnes = type === 'neutral' ? most : asked;
   if (!tonnes || !Number.isInteger(tonnes) || tonnes < 1 || tonnes > most) return { refused: 'tonnes_out_of_range' };
   const amountThb = product(String(tonnes), String(priceThbPerTonne));
-  if (tonnes > LARGEST_INTEGER || amountThb.greaterThan(LARGEST_INTEGER)) return { refused: 'order_too_large' };
+  // Baht travel as a JSON integer, which is exact only up to here.
+  if (amountThb.greaterThan(Number.MAX_SAFE_INTEGER)) return { refused: 'order_too_large' };
   return { tonnes, amountThb: amountThb.toNumber() };
 };

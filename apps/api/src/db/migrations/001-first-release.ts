@@ -117,6 +117,7 @@ create table orders (
   "chargingUntil" text,
   "createdAt" text not null
 );
+create index orders_by_assessment on orders ("assessmentId");
 create unique index one_live_order on orders ("assessmentId") where "status" <> 'failed';
 create table certificates (
   "id" text primary key,
