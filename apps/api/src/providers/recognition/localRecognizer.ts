@@ -1,11 +1,18 @@
+import type { Source } from '@footprint/core/catalog/types';
 import type { Scan } from '@footprint/core/contract/documents';
-import type { UnitId } from '@footprint/core/i18n/units';
 import { availableParallelism } from 'node:os';
-import { heldToSource, type DocumentFile, type Recognizer } from './recognizer';
+import type { BillKind } from './extraction/vocabulary';
+import type { RecognitionJob } from './recognition.worker';
+import { heldToSource, type Recognizer } from './recognizer';
 import { createWorkerPool, workerScript } from './workerPool';
 
-/** `units` are those that the source allows, or null when the caller named no source. */
-export type RecognitionJob = DocumentFile & { units: UnitId[] | null };
+/** The app gives up after 15 s. */
+const TIME_LIMIT_MS = 14_000;
+
+const kindFor = ({ id, baseUnit }: Source): BillKind => {
+  if (baseUnit === 'kWh') return 'electricity';
+  return id.startsWith('water_') ? 'water' : 'fuel';
+};
 
 /** Reads documents on this machine. Nothing starts until the first scan. */
 export const createLocalRecognizer = (): Recognizer => {
@@ -15,12 +22,12 @@ export const createLocalRecognizer = (): Recognizer => {
     size: availableParallelism() >= 4 ? 2 : 1,
     maxWaiting: 8,
     waitLimitMs: 8_000,
-    // The app gives up after 15 s.
-    timeLimitMs: 14_000,
+    timeLimitMs: TIME_LIMIT_MS,
   });
   return {
     read: async ({ bytes, mime }, source) => {
-      const outcome = await pool.run({ bytes, mime, units: source?.allowedUnits.map(({ unit }) => unit) ?? null });
+      const expected = source ? kindFor(source) : null;
+      const outcome = await pool.run({ bytes, mime, expected, deadline: Date.now() + TIME_LIMIT_MS });
       return 'failure' in outcome
         ? { problem: `recognition_${outcome.failure}` }
         : { scan: heldToSource(outcome.result, source) };

@@ -1,7 +1,8 @@
 import { LIMITS } from '@footprint/core/contract/limits';
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
-import type { PDFDocumentProxy } from 'pdfjs-dist';
+import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
+import { rowsOf, type Row } from './extraction/rows';
 
 const PDFJS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
@@ -22,4 +23,29 @@ export const withPdf = async <T>(bytes: Uint8Array, use: (pdf: PDFDocumentProxy)
   } finally {
     await task.destroy();
   }
+};
+
+export const textLayerOf = async (page: PDFPageProxy): Promise<Row[]> => {
+  const viewport = page.getViewport({ scale: 1 });
+  const { items } = await page.getTextContent();
+  return rowsOf(
+    items.flatMap((item) => {
+      if (!('str' in item) || item.str.trim() === '') return [];
+      const [left, middle] = viewport.convertToViewportPoint(item.transform[4], item.transform[5]) as [number, number];
+      return [{ text: item.str, left, right: left + item.width, middle, height: item.height, confidence: 100 }];
+    }),
+  );
+};
+
+/** The canvas that pdf.js makes for itself in Node. Its types leave the factory undescribed. */
+type CanvasFactory = { create: (width: number, height: number) => { canvas: { toBuffer: (mime: string) => Buffer } } };
+
+/** One page as a JPEG. */
+export const renderPage = async (pdf: PDFDocumentProxy, number: number, longSidePx: number): Promise<Buffer> => {
+  const page = await pdf.getPage(number);
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: longSidePx / Math.max(width, height) });
+  const { canvas } = (pdf.canvasFactory as CanvasFactory).create(Math.ceil(viewport.width), Math.ceil(viewport.height));
+  await page.render({ canvas: canvas as never, viewport }).promise;
+  return canvas.toBuffer('image/jpeg');
 };

@@ -32,6 +32,7 @@ export const createWorkerPool = <Job extends Serializable, Result>(options: Pool
   const idle = new Map<ChildProcess, NodeJS.Timeout>();
   const waiting = new Set<(admitted: boolean) => void>();
   let running = 0;
+  let closed = false;
 
   const stop = (worker: ChildProcess): void => {
     clearTimeout(idle.get(worker));
@@ -92,7 +93,7 @@ export const createWorkerPool = <Job extends Serializable, Result>(options: Pool
   return {
     run: async (job) => {
       const deadline = performance.now() + options.timeLimitMs;
-      if (!(await admit())) return { failure: 'busy' };
+      if (!(await admit()) || closed) return { failure: 'busy' };
       try {
         return await perform(job, deadline - performance.now());
       } finally {
@@ -102,6 +103,7 @@ export const createWorkerPool = <Job extends Serializable, Result>(options: Pool
       }
     },
     close: async () => {
+      closed = true;
       for (const settle of waiting) settle(false);
       await Promise.all(
         [...alive].map((worker) => {

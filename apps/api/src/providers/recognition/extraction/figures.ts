@@ -1,0 +1,76 @@
+import { Exact } from '@footprint/core/calculation/decimal';
+import { readNumber } from '@footprint/core/calculation/numbers';
+import type { Value } from './values';
+import {
+  BANDS,
+  firstMatch,
+  isTier,
+  KINDS,
+  ROLES,
+  unitStarting,
+  unitWithin,
+  type Band,
+  type BillKind,
+  type PrintedUnit,
+  type Role,
+} from './vocabulary';
+
+/** A number on the bill, and what its wording makes of it. */
+export type Figure = Pick<Value, 'text' | 'row' | 'confidence' | 'inHistory'> & {
+  amount: Exact;
+  role: Role | null;
+  unit: PrintedUnit | null;
+  band: Band | null;
+  tier: boolean;
+  /** A count of something else on the invoice, such as rent or bottled water. */
+  unrelated: boolean;
+};
+
+const NEVER_USAGE: (Role | null)[] = ['other', 'earlier', 'reading'];
+
+const roleOf = ({ label, suffix, stub, heading, inSeries }: Value): Role | null => {
+  const [own, column, line] = [label, heading, stub].map((words) => firstMatch(ROLES, words));
+  const named = (inSeries ? (column ?? line) : (own ?? column)) ?? null;
+  if (unitStarting(suffix)) {
+    if (/^\S* ?(\/|per|ต่อ(?!ไป))/i.test(suffix)) return 'other';
+    // "ค่าไฟฟ้า 1,250 หน่วย" is a quantity, and "เลขอ่านครั้งก่อน 1,250 หน่วย" is not.
+    return !inSeries && own && NEVER_USAGE.includes(own) ? own : 'usage';
+  }
+  if (/^(บาท|baht|thb|฿|kw\b|kvar|กว|กิโลวัตต์)/i.test(suffix)) return firstMatch(ROLES, suffix);
+  if (/^(วัน|days?|km|กม)/i.test(suffix) && !/^วันที่/.test(suffix)) return 'other';
+  return line === 'demand' || (line === 'earlier' && named === 'usage') ? line : named;
+};
+
+/** A landlord's invoice lists water beside electricity. */
+const isOtherUtility = ({ stub, label, suffix }: Value, kind: BillKind): boolean => {
+  const words = `${stub} ${label} ${suffix}`;
+  return kind !== 'fuel' && !KINDS[kind](words) && KINDS[kind === 'water' ? 'electricity' : 'water'](words);
+};
+
+/** PEA names a group of rows once, and marks the rest with a band alone. */
+const withGroupNames = (values: Value[]): Value[] => {
+  let group = { name: '', row: -1 };
+  return values.map((value) => {
+    const bandAlone = firstMatch(BANDS, value.stub) !== null && value.stub.length <= 8;
+    if (bandAlone && value.row - group.row <= 3) return { ...value, stub: `${group.name} ${value.stub}` };
+    if (value.stub && value.row > group.row && firstMatch(BANDS, value.stub)) {
+      group = { name: value.stub.replace(/(on.?)?peak|\sP$/i, ''), row: value.row };
+    }
+    return value;
+  });
+};
+
+export const figuresOf = (values: Value[], kind: BillKind): Figure[] =>
+  withGroupNames(values.filter(({ form }) => form === 'number')).flatMap((value) => {
+    const reading = readNumber(value.text);
+    if (reading.kind !== 'value') return [];
+    const { text, row, confidence, inHistory, label, suffix, stub, heading } = value;
+    const role = isOtherUtility(value, kind) ? 'other' : roleOf(value);
+    const unit = unitStarting(suffix) ?? unitWithin(label) ?? unitWithin(heading) ?? unitWithin(stub);
+    const band = firstMatch(BANDS, label) ?? firstMatch(BANDS, stub) ?? firstMatch(BANDS, heading);
+    const tier = isTier(`${stub} ${suffix}`);
+    const related = band || unitStarting(suffix) || KINDS[kind](stub) || ROLES.usage(stub) || stub.length < 3;
+    const amount = new Exact(reading.value);
+    const unrelated = !related && amount.isInteger() && amount.lessThan(10);
+    return [{ text, row, confidence, inHistory, amount, role, unit, band, tier, unrelated }];
+  });

@@ -1,0 +1,35 @@
+import sharp from 'sharp';
+import { imageOf, LONG_SIDE_PX, pictureOf, type Picture } from './picture';
+
+/** Measures each pixel against its surroundings, which lifts shadows and makes white-on-colour headings dark. */
+const whitenPaper = async (picture: Picture): Promise<Picture> => {
+  const { width, height } = picture;
+  const small = await pictureOf(
+    imageOf(picture).resize(Math.max(16, width >> 2), Math.max(16, height >> 2), { fit: 'fill' }),
+  );
+  const smooth = await pictureOf(imageOf(small).median(13));
+  const paper = (await pictureOf(imageOf(smooth).resize(width, height, { fit: 'fill', kernel: 'linear' }))).data;
+  const data = Buffer.alloc(width * height);
+  const counts = new Uint32Array(256);
+  for (let index = 0; index < data.length; index++) {
+    const [pixel, around] = [picture.data[index] as number, paper[index] as number];
+    // The constant keeps the grain of a dark desk from passing for ink.
+    const shade = (255 * (Math.min(pixel, around) + 24)) / (Math.max(pixel, around) + 24);
+    data[index] = shade;
+    counts[shade | 0] = (counts[shade | 0] as number) + 1;
+  }
+  // Stretches faded print: the darkest 0.3% becomes black.
+  let seen = 0;
+  const black = Math.min(
+    170,
+    counts.findIndex((count) => (seen += count) > data.length * 0.003),
+  );
+  const gain = 255 / (235 - black);
+  return pictureOf(imageOf({ data, width, height }).linear(gain, -black * gain));
+};
+
+/** Opens a photo or scan the way up that its EXIF says, as dark print on white. */
+export const openPicture = async (bytes: Uint8Array): Promise<Picture> => {
+  const image = sharp(bytes, { failOn: 'error' }).rotate().flatten({ background: 'white' });
+  return whitenPaper(await pictureOf(image.resize(LONG_SIDE_PX, LONG_SIDE_PX, { fit: 'inside' })));
+};
