@@ -1,5 +1,5 @@
 import type { Inventory } from '@footprint/core/contract/assessments';
-import type { AnswerFields, DecisionFields, Editor, EntryPatch, NewEntry, StepOne } from './device/editor';
+import type { AnswerFields, DecisionFields, Editor, EntryPatch, EntryUpdate, NewEntry, StepOne } from './device/editor';
 import { running } from './sync';
 
 export type { EntryPatch, NewEntry, StepOne };
@@ -19,9 +19,12 @@ export const saveAssessment = (id: string, fields: StepOne): void =>
 export const addEntries = (id: string, entries: readonly NewEntry[]): string[] =>
   edit((editor) => editor.addEntries(id, entries));
 
-/** False if the entry is gone. */
+/** False if one of the entries is gone. The others are still changed. */
+export const updateEntries = (id: string, updates: readonly EntryUpdate[]): boolean =>
+  edit((editor) => editor.updateEntries(id, updates));
+
 export const updateEntry = (id: string, entryId: string, patch: EntryPatch): boolean =>
-  edit((editor) => editor.updateEntry(id, entryId, patch));
+  updateEntries(id, [{ entryId, patch }]);
 
 export const deleteEntries = (id: string, entryIds: readonly string[]): void =>
   edit((editor) => editor.deleteEntries(id, entryIds));

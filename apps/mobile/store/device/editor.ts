@@ -13,6 +13,7 @@ import type { Workspace } from './workspace';
 
 export type StepOne = Omit<AssessmentInput, 'updatedAt'>;
 export type EntryPatch = Partial<Omit<EntryInput, 'updatedAt'>>;
+export type EntryUpdate = { entryId: string; patch: EntryPatch };
 export type NewEntry = EntryPatch & Pick<EntryInput, 'factorId'>;
 export type AnswerFields = Omit<z.input<typeof answerInputSchema>, 'updatedAt'>;
 export type DecisionFields = Omit<z.input<typeof decisionInputSchema>, 'updatedAt'>;
@@ -73,13 +74,15 @@ export class Editor {
     return edits.map((edit) => edit.id);
   }
 
-  /** False if the entry is gone. A patch that changes nothing is no edit, so it cannot beat a colleague's. */
-  updateEntry(id: string, entryId: string, patch: EntryPatch): boolean {
-    const current = this.entryOf(id, entryId);
-    if (!current) return false;
-    const body = checkedEntry(this.inventoryOf(id), current, patch);
-    if (!saysTheSame(body, current)) this.queue(id, [{ kind: 'entry', id: entryId, body }]);
-    return true;
+  /** False if an entry is gone. A patch that changes nothing is no edit, so it cannot beat a colleague's. */
+  updateEntries(id: string, updates: readonly EntryUpdate[]): boolean {
+    const edits = updates.flatMap(({ entryId, patch }): LocalEdit[] => {
+      const current = this.entryOf(id, entryId);
+      const body = current && checkedEntry(this.inventoryOf(id), current, patch);
+      return body && !saysTheSame(body, current) ? [{ kind: 'entry', id: entryId, body }] : [];
+    });
+    this.queue(id, edits);
+    return updates.every(({ entryId }) => this.entryOf(id, entryId));
   }
 
   deleteEntries(id: string, entryIds: readonly string[]): void {
@@ -110,6 +113,7 @@ export class Editor {
   }
 
   private queue(id: string, edits: LocalEdit[]): void {
+    if (edits.length === 0) return;
     const { member, outbox } = this.workspace;
     if (!member.organization) throw new RequestError('no_organization');
     const orgId = member.organization.id;

@@ -123,13 +123,17 @@ export class Exchange {
     if (views.get(replica.id) !== view) return;
     const ahead = answers.find(({ error }) => error?.code === 'clock_ahead');
     if (ahead) this.clock.learn(ahead.error?.details?.serverTime);
-    const latest = answers.filter(({ queued }) => outbox.isLatest(queued));
-    const early = latest.filter(({ error }) => error?.code === 'clock_ahead');
-    const done = latest.filter(({ error }) => error?.code !== 'clock_ahead');
+    const done: Queued[] = [];
+    const again: Queued[] = [];
+    for (const answered of answers.filter(({ queued }) => outbox.isLatest(queued))) {
+      const corrected = answered.error?.code === 'clock_ahead' && this.restamped(view, answered.queued);
+      if (corrected) again.push(corrected);
+      else done.push(this.judged(view, answered));
+    }
     // The replica reaches the disk before the edits leave it.
     cache.save(replica);
-    outbox.settle(done.map((answered) => this.judged(view, answered)));
-    if (early.length > 0) outbox.add(early.map(({ queued }) => this.restamped(view, queued)));
+    outbox.settle(done);
+    if (again.length > 0) outbox.add(again);
     this.workspace.show(
       replica.id,
       answers.map(({ queued: { edit } }) => targetOf(edit.kind, edit.id)),
@@ -145,11 +149,13 @@ export class Exchange {
     return { ...queued, notKept: { ...why, assessmentTitle } };
   }
 
-  private restamped(view: View, queued: Queued): Queued {
+  /** Null if no stamp would be accepted, as when the server's own clock has been set back. */
+  private restamped(view: View, queued: Queued): Queued | null {
     const { edit, madeAtMs, basedOn } = queued;
     // Where it was based on an unsent edit with the same wrong clock, that one was refused too.
     const after = basedOn && this.clock.isAhead(basedOn) ? standingOf(view, edit)?.updatedAt : basedOn;
     const body = { ...edit.body, updatedAt: this.clock.stamp(madeAtMs, after) };
+    if (this.clock.isAhead(body.updatedAt) || body.updatedAt === edit.body.updatedAt) return null;
     return { ...queued, key: this.newKey(), edit: { ...edit, body } as LocalEdit };
   }
 }
