@@ -2,8 +2,8 @@ import { localDate } from '@footprint/core/calculation/dates';
 import type { Scan } from '@footprint/core/contract/documents';
 import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { extract } from './extraction/extract';
-import type { Row } from './extraction/rows';
-import type { BillKind } from './extraction/vocabulary';
+import { textOf, type Row } from './extraction/rows';
+import { isBillWording, type BillKind } from './extraction/vocabulary';
 import { recognize, type Pass } from './ocr';
 import { renderPage, textLayerOf, withPdf } from './pdf';
 import { openPicture } from './picture/open';
@@ -17,8 +17,6 @@ import { serveJobs } from './workerPool';
 export type RecognitionJob = DocumentFile & { expected: BillKind | null; deadline: number };
 
 const PDF_PAGES = 5;
-/** Tesseract's mean confidence in a page that is sideways or upside down stays below this. */
-const LEGIBLE = 55;
 
 const FIRST_PASS: Pass = { layout: 'lines', letterPx: 22 };
 /** Misreadings change with size and layout, so another pass often succeeds where one failed its checks. */
@@ -27,24 +25,28 @@ const LATER_PASSES: Pass[] = [
   { layout: 'lines', letterPx: 16 },
 ];
 
+/** Text that is upside down reads as nonsense, at a confidence of up to 75, and some of it looks like a quantity. */
+const legibleRows = async (print: Print, pass: Pass): Promise<Row[]> => {
+  const { rows, confidence } = await recognize(print, pass);
+  return confidence >= 80 || textOf(rows).split('\n').filter(isBillWording).length >= 2 ? rows : [];
+};
+
 /** Readings of a picture, the likeliest first. Each is made only if those before it gave no quantity. */
 async function* readingsOfPicture(bytes: Uint8Array): AsyncGenerator<Row[]> {
   const opened = await openPicture(bytes);
-  let clearest: { print: Print; confidence: number } | undefined;
-  for (const turnDegrees of [0, 90, 270, 180]) {
-    const print = await isolatePrint(await straighten(opened, turnDegrees));
-    if (!print) return;
-    const { rows, confidence } = await recognize(print, FIRST_PASS);
-    // Sideways text reads as nonsense, and some of that looks like a quantity.
-    yield confidence >= LEGIBLE ? rows : [];
-    if (!clearest || confidence > clearest.confidence) clearest = { print, confidence };
-    if (confidence >= LEGIBLE) break;
+  const turned = async (degrees: number): Promise<Print | null> => isolatePrint(await straighten(opened, degrees));
+  const asTaken = await turned(0);
+  if (!asTaken) return;
+  let likeliest: Print | undefined;
+  for (const degrees of asTaken.sideways ? [90, 270, 0] : [0, 180]) {
+    const print = degrees === 0 ? asTaken : await turned(degrees);
+    if (!print) continue;
+    const rows = await legibleRows(print, FIRST_PASS);
+    yield rows;
+    if (!likeliest || rows.length > 0) likeliest = print;
+    if (rows.length > 0) break;
   }
-  if (!clearest) return;
-  for (const pass of LATER_PASSES) {
-    const { rows, confidence } = await recognize(clearest.print, pass);
-    yield confidence >= LEGIBLE ? rows : [];
-  }
+  for (const pass of LATER_PASSES) yield await legibleRows(likeliest ?? asTaken, pass);
 }
 
 /** The text layer first. It may be absent or hold the figures without their labels, so the pages are then drawn. */

@@ -5,22 +5,20 @@ const widthOf = (text) => text.replace(/\p{M}/gu, '').length;
 
 /** Two or more spaces divide cells. With `|`, the columns are equally wide. */
 const pageOf = (text, confidence) =>
-  text
-    .split('\n')
-    .map((line) =>
-      line.includes('|')
-        ? line
-            .split('|')
-            .flatMap((cell, column) =>
-              cell.trim() ? { text: cell.trim(), left: column * 20, right: column * 20 + 12, confidence } : [],
-            )
-        : [...line.matchAll(/\S+( \S+)*/g)].map(({ 0: cell, index }) => ({
-            text: cell,
-            left: index,
-            right: index + widthOf(cell),
-            confidence,
-          })),
-    );
+  text.split('\n').map((line) =>
+    line.includes('|')
+      ? line
+          .split('|')
+          .flatMap((cell, column) =>
+            cell.trim() ? { text: cell.trim(), left: column * 20, right: column * 20 + 12, confidence } : [],
+          )
+      : [...line.matchAll(/\S+( \S+)*/g)].map(({ 0: cell, index }) => ({
+          text: cell,
+          left: index,
+          right: index + widthOf(cell),
+          confidence,
+        })),
+  );
 
 const read = (lines, expected = null, confidence = 95) =>
   extract(pageOf(lines.join('\n'), confidence), expected, '2026-06-01');

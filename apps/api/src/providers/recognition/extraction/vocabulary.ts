@@ -53,6 +53,10 @@ export type Band = keyof typeof BANDS;
 /** A step of a tariff, such as "150 หน่วยแรก", is only part of what was used. */
 export const isTier = phrases('แรก ต่อไป ถัดไป เกิน หน่วยที่1', /\b(first|next|over|above|tier|block|step)\b/i);
 export const isLiquidFuel = phrases('ดีเซล แก๊สโซฮอล์ เบนซิน', /diesel|gasohol|gasoline|petrol\b/i);
+export const isBillWording = phrases(
+  'รวม เงิน วันที่ จำนวน หน่วย บาท ราคา',
+  /total|amount|date|price|bill|invoice|receipt|kwh/i,
+);
 export const isHistory = phrases('ประวัติ ย้อนหลัง', /history|previous months|past \d+ months/i);
 
 /** "หน่วย" is a kWh on one bill and a cubic metre on another. */

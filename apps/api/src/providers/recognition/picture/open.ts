@@ -1,6 +1,8 @@
 import sharp from 'sharp';
 import { imageOf, LONG_SIDE_PX, pictureOf, type Picture } from './picture';
 
+const EDGE_PX = 5;
+
 /** Measures each pixel against its surroundings, which lifts shadows and makes white-on-colour headings dark. */
 const whitenPaper = async (picture: Picture): Promise<Picture> => {
   const { width, height } = picture;
@@ -10,12 +12,15 @@ const whitenPaper = async (picture: Picture): Promise<Picture> => {
   const smooth = await pictureOf(imageOf(small).median(13));
   const paper = (await pictureOf(imageOf(smooth).resize(width, height, { fit: 'fill', kernel: 'linear' }))).data;
   const data = Buffer.alloc(width * height);
+  // Where the paper meets the desk, the estimate is a few pixels out and would draw a ragged frame.
+  const onEdge = (index: number, step: number): boolean =>
+    Math.abs((paper[index - step] ?? 0) - (paper[index + step] ?? 0)) > 0.22 * (paper[index] as number) + 4;
   const counts = new Uint32Array(256);
   for (let index = 0; index < data.length; index++) {
     const [pixel, around] = [picture.data[index] as number, paper[index] as number];
     // The constant keeps the grain of a dark desk from passing for ink.
     const shade = (255 * (Math.min(pixel, around) + 24)) / (Math.max(pixel, around) + 24);
-    data[index] = shade;
+    data[index] = onEdge(index, EDGE_PX) || onEdge(index, EDGE_PX * width) ? 255 : shade;
     counts[shade | 0] = (counts[shade | 0] as number) + 1;
   }
   // Stretches faded print: the darkest 0.3% becomes black.

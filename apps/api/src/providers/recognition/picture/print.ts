@@ -57,10 +57,27 @@ const blotsIn = ({ data, width }: Picture): Blot[] => {
 };
 
 const SMALLEST_LETTER_PX = 8;
-const FEWEST_LETTERS = 8;
+const FEWEST_LETTERS = 6;
+const MOST_COMPARED = 1500;
+
+/** A letter's nearest neighbour is the next in its line, so on a page that lies sideways it is above or below. */
+const runsDownwards = (letters: Blot[]): boolean => {
+  const centres = letters
+    .slice(0, MOST_COMPARED)
+    .map((blot) => ({ x: blot.left + blot.width / 2, y: blot.top + blot.height / 2 }));
+  const downwards = centres.filter((centre) => {
+    let nearest = { across: Infinity, down: Infinity };
+    for (const other of centres) {
+      const [across, down] = [Math.abs(other.x - centre.x), Math.abs(other.y - centre.y)];
+      if (other !== centre && across + down < nearest.across + nearest.down) nearest = { across, down };
+    }
+    return nearest.down > nearest.across;
+  });
+  return downwards.length > 0.6 * centres.length;
+};
 
 /** The printed part of a page, and the height of its usual letter. */
-export type Print = { picture: Picture; letterPx: number };
+export type Print = { picture: Picture; letterPx: number; sideways: boolean };
 
 /** Erases what is not text from a level page, and crops to the rest. Null when nothing looks like text. */
 export const isolatePrint = async (page: Picture): Promise<Print | null> => {
@@ -90,5 +107,9 @@ export const isolatePrint = async (page: Picture): Promise<Print | null> => {
     (blot) => blot.top + blot.height,
     page.height,
   );
-  return { picture: await pictureOf(imageOf(page).extract({ left, top, width, height })), letterPx };
+  return {
+    picture: await pictureOf(imageOf(page).extract({ left, top, width, height })),
+    letterPx,
+    sideways: runsDownwards(letters),
+  };
 };
