@@ -1,5 +1,6 @@
 import type { Assessment, FinalRecord } from '@footprint/core/contract/assessments';
 import { finalizeBlocker } from '@footprint/core/contract/status';
+import { findingsOf } from '@footprint/core/guidance/checks/findings';
 import { now } from '../clock';
 import { inTransaction } from '../db/transactions';
 import { Refusal } from '../refusal';
@@ -23,10 +24,9 @@ export const finalize = ({ db }: Backend, actor: Actor, id: string, reviewedRevi
       throw new Refusal(blocker.code, { factorIds, entryIds: blocker.entryIds });
     }
     const { footprint, organization, previous, baseYear } = inventory;
-    const findings: FinalRecord['findings'] = [];
     const record: FinalRecord = {
       footprint,
-      findings,
+      findings: findingsOf(inventory),
       organization,
       previous,
       baseYear,

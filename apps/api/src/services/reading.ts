@@ -1,5 +1,6 @@
 import type { Assessment, AssessmentDetail } from '@footprint/core/contract/assessments';
 import type { Changes } from '@footprint/core/contract/sync';
+import { findingsOf } from '@footprint/core/guidance/checks/findings';
 import type { AssessmentRow, Db } from '../db/tables';
 import { inSnapshot } from '../db/transactions';
 import { findAssessment } from './access';
@@ -34,7 +35,7 @@ export const readDetail = async ({ db }: Backend, actor: Actor, id: string): Pro
     answers: [...answers],
     decisions: [...decisions],
     documents: [...documents],
-    findings: [],
+    findings: findingsOf(inventory),
   };
 };
 
