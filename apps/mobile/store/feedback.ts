@@ -1,7 +1,13 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
-type Question = { title: string; message?: string; confirmLabel: string; cancelLabel?: string; destructive?: boolean };
+export type Question = {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+};
 
 type Toast = {
   message: string;

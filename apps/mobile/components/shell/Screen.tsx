@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { SyncNotices } from '@/components/sync/SyncNotices';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
@@ -52,6 +53,7 @@ export const Screen = ({
             {onBack && <IconButton icon="back" label={t(commonTexts.back)} style={styles.back} onPress={onBack} />}
             {header}
           </Row>
+          <SyncNotices />
           {scroll ? (
             <FormScroll ref={scrollRef} contentContainerStyle={styles.content}>
               {heading}

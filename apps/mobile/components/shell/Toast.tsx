@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import ToastMessage from 'react-native-toast-message';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { TextLink } from '@/components/ui/TextLink';
@@ -12,44 +13,44 @@ const ICONS = { accent: 'done', warning: 'warning', danger: 'error' } as const;
 const SHORT_MS = 3500;
 const LONG_MS = 8000;
 
-export const Toast = (): ReactElement => {
+/** The message is kept in the store, so that it outlives the sheet that raised it. */
+export const Toast = (): ReactElement | null => {
   const toast = useFeedback((state) => state.toast);
   const { top } = useSafeAreaInsets();
-  const { tone = 'accent', action } = toast ?? {};
 
   useEffect(() => {
     if (!toast) return;
-    const timer = setTimeout(dismissToast, action || tone !== 'accent' ? LONG_MS : SHORT_MS);
-    return () => clearTimeout(timer);
-  }, [toast, action, tone]);
+    const brief = !toast.action && (toast.tone ?? 'accent') === 'accent';
+    ToastMessage.show({ visibilityTime: brief ? SHORT_MS : LONG_MS, onHide: dismissToast });
+  }, [toast]);
 
-  return (
-    <View role="status" style={[styles.place, { top: top + space.sm }]}>
-      {toast && (
-        <Row gap="md" style={[styles.toast, { borderColor: washes[tone].borderColor }, !action && styles.passive]}>
-          <Icon name={ICONS[tone]} tone={tone} />
-          <Txt variant="label" grow>
-            {toast.message}
-          </Txt>
-          {action && (
-            <TextLink
-              label={action.label}
-              onPress={() => {
-                dismissToast();
-                action.onPress();
-              }}
-            />
-          )}
-        </Row>
-      )}
+  if (!toast) return null;
+  const { message, tone = 'accent', action } = toast;
+  const card = (): ReactElement => (
+    <View role="status" style={[styles.place, !action && styles.passive]}>
+      <Row gap="md" style={[styles.toast, { borderColor: washes[tone].borderColor }]}>
+        <Icon name={ICONS[tone]} tone={tone} />
+        <Txt variant="label" grow>
+          {message}
+        </Txt>
+        {action && (
+          <TextLink
+            label={action.label}
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
     </View>
   );
+  return <ToastMessage topOffset={top + space.sm} config={{ success: card }} />;
 };
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'box-none' },
+  place: { ...column, paddingHorizontal: space.md },
   toast: {
-    ...column,
     minHeight: 52,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,

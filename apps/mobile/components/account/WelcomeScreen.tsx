@@ -1,0 +1,43 @@
+import { signInTexts } from '@footprint/core/i18n/account';
+import { commonTexts } from '@footprint/core/i18n/common';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Screen } from '@/components/shell/Screen';
+import { Column } from '@/components/ui/Column';
+import { IconChip } from '@/components/ui/IconChip';
+import { Panel } from '@/components/ui/Panel';
+import { Row } from '@/components/ui/Row';
+import { Txt } from '@/components/ui/Txt';
+import { useTranslate } from '@/store/language';
+import { space } from '@/theme';
+import { LanguageToggle } from './LanguageToggle';
+
+type Props = { title: string; children: ReactNode; below?: ReactNode };
+
+/** The frame of every screen before signing in. */
+export const WelcomeScreen = ({ title, children, below }: Props): ReactElement => {
+  const t = useTranslate();
+  return (
+    <Screen>
+      <Row wrap spread>
+        <IconChip icon="leaf" round />
+        <LanguageToggle />
+      </Row>
+      <Column gap="md" style={styles.centre}>
+        <Column>
+          <Txt variant="title">{t(commonTexts.appName)}</Txt>
+          <Txt tone="muted">{t(signInTexts.tagline)}</Txt>
+        </Column>
+        <Panel>
+          <Txt variant="heading" role="heading">
+            {title}
+          </Txt>
+          {children}
+        </Panel>
+        {below}
+      </Column>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({ centre: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.lg } });
