@@ -5,9 +5,6 @@ import { expect, type Page } from '@playwright/test';
 /** Saves a picture in SCREENSHOT_DIR, or in test-results, which git ignores. */
 export const screenshot = async (page: Page, name: string) => {
   await page.evaluate(() => document.fonts.ready);
-  const dialog = page.getByRole('dialog').getByRole('heading').first();
-  // A trial click waits until a sheet has stopped sliding.
-  if (await dialog.isVisible()) await dialog.click({ trial: true });
   await page.screenshot({ path: join(process.env.SCREENSHOT_DIR ?? 'test-results/screens', `${name}.png`) });
 };
 

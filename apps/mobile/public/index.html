@@ -26,9 +26,17 @@
         scrollbar-width: thin;
         scrollbar-color: #3a4a47 transparent;
       }
-      :focus-visible {
+      :focus-visible:not(input, textarea) {
         outline: 2px solid #7cf5c5;
         outline-offset: -1px;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        @keyframes sheet-rise {
+          from {
+            opacity: 0;
+            transform: translateY(32px);
+          }
+        }
       }
     </style>
   </head>

@@ -1,6 +1,6 @@
 import { monthsIn } from '../src/calculation/dates';
-import published from './fixtures/published-inventory.json';
-import samples from './fixtures/sample-organizations.json';
+import published from './fixtures/published-inventory.json' with { type: 'json' };
+import samples from './fixtures/sample-organizations.json' with { type: 'json' };
 
 /** Three made-up Thai organizations: what each has on paper, and the figures that it must reach. */
 export const sampleOrganizations = samples.organizations;

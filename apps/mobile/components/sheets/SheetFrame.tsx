@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors, radius, space } from '@/theme';
 
-type Props = { maxHeight: number; onDragAway: () => void; backdrop: ReactNode; children: ReactNode };
+export type SheetFrameProps = { maxHeight: number; onDragAway: () => void; backdrop: ReactNode; children: ReactNode };
 
 const HANDLE_HEIGHT = 24;
 
@@ -15,7 +15,7 @@ const Handle = (): ReactElement => (
 );
 
 /** Slides up to the height of its content. Only the handle drags it, so that scrolling a form never closes it. */
-export const SheetFrame = ({ maxHeight, onDragAway, backdrop, children }: Props): ReactElement => {
+export const SheetFrame = ({ maxHeight, onDragAway, backdrop, children }: SheetFrameProps): ReactElement => {
   const sheet = useRef<BottomSheet>(null);
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -11,7 +11,7 @@ const CLEARANCE = 48;
 export const contentStyle = { ...column, paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: space.xl };
 
 /** Scrolls, and brings the field in use back into view once the keyboard has taken its room. */
-export const FormScroll = ({ ref, contentContainerStyle, ...rest }: Props): ReactElement => {
+export const FormScroll = ({ ref, contentContainerStyle, onScroll, ...rest }: Props): ReactElement => {
   const scroll = useRef<ScrollView>(null);
   const offset = useRef(0);
   useImperativeHandle(ref, () => scroll.current as ScrollView);
@@ -35,7 +35,10 @@ export const FormScroll = ({ ref, contentContainerStyle, ...rest }: Props): Reac
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
-      onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+      onScroll={(event) => {
+        offset.current = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
+      }}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...rest}
     />

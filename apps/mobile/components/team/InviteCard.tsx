@@ -32,9 +32,9 @@ export const InviteCard = ({ invite, online }: Props): ReactElement => {
   const share = (): void => {
     const message = t(texts.shareMessage, { organization, code, date });
     // Most desktop browsers have no share sheet. A browser that has one rejects when the user closes it.
-    Share.share({ message }).catch(
-      (error: Error) => error.name !== 'AbortError' && copy(message, t(texts.messageCopied)),
-    );
+    Share.share({ message }).catch(async (error: Error) => {
+      if (error.name !== 'AbortError') await copy(message, t(texts.messageCopied));
+    });
   };
 
   const revoke = (): Promise<void> =>

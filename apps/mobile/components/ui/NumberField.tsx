@@ -19,6 +19,8 @@ type Props = Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> & {
   /** Called at each keystroke. The value is null unless the state is `value`. */
   onChange: (value: DecimalString | null, state: NumberState) => void;
   limits?: NumberLimits;
+  /** Sees pasted text first. Returning true takes it, and the field stays as it was. */
+  onPaste?: (text: string) => boolean;
 };
 
 export const deviceDecimalMark = getLocales()[0]?.decimalSeparator === ',' ? ',' : '.';
@@ -33,6 +35,7 @@ const valueIn = (reading: NumberReading): DecimalString | null => (reading.kind 
 export const NumberField = ({
   value,
   onChange,
+  onPaste,
   limits,
   hint,
   error,
@@ -45,6 +48,8 @@ export const NumberField = ({
   const read = (text: string): NumberReading => readNumber(text, { decimalMark: deviceDecimalMark, limits });
   const { typed, held, setTyped, setFocused } = useTypedText(value, (text) => valueIn(read(text)));
   const reading = typed === null ? null : read(typed);
+
+  const shown = typed ?? (held === null ? '' : editable(held));
 
   const type = (text: string): void => {
     const next = read(text);
@@ -60,10 +65,13 @@ export const NumberField = ({
         inputMode="decimal"
         autoCorrect={false}
         autoComplete="off"
-        value={typed ?? (held === null ? '' : editable(held))}
+        value={shown}
         hint={echo && echo !== typed ? t(commonTexts.readAs, { value: echo }) : hint}
         error={problem ? t(problemTexts[problem]) : error}
-        onChangeText={type}
+        onChangeText={(text) => {
+          const pasted = text.length > shown.length + 1 && onPaste?.(text);
+          if (!pasted) type(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

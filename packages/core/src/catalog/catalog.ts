@@ -1,6 +1,6 @@
 import { categoryTexts } from '../i18n/terms';
 import type { Catalog, Category, Source } from './types';
-import v2026_1 from './versions/2026.1.json';
+import v2026_1 from './versions/2026.1.json' with { type: 'json' };
 
 /** Every released catalog, oldest first. A test holds each file to its schema and to its released checksum. */
 export const catalogs = [v2026_1] as unknown as Catalog[];
