@@ -1,5 +1,8 @@
 import { product, wholeTonnes, type DecimalString } from '../calculation/decimal';
+import { formatExact, formatFixed } from '../calculation/format';
+import { certificateTexts } from '../i18n/certificate';
 import type { ErrorCode } from '../i18n/errors';
+import type { Translate } from '../i18n/text';
 import type { OffsetOrder, OrderInput } from './offsets';
 
 type Priced = Pick<OffsetOrder, 'tonnes' | 'amountThb'> | { refused: ErrorCode };
@@ -19,3 +22,9 @@ export const priceOrder = (
   if (amountThb.greaterThan(Number.MAX_SAFE_INTEGER)) return { refused: 'order_too_large' };
   return { tonnes, amountThb: amountThb.toNumber() };
 };
+
+export const formatBaht = (baht: number, t: Translate): string =>
+  t(certificateTexts.baht, { baht: formatFixed(String(baht), 2) });
+
+export const formatCredits = (tonnes: number, t: Translate): string =>
+  t(certificateTexts.tonnes, { tonnes: formatExact(String(tonnes)) });

@@ -1,0 +1,77 @@
+import { defineTexts } from './text';
+
+export const offsetTexts = defineTexts({
+  offset: { en: 'Offset', th: 'ชดเชยคาร์บอน' },
+  title: { en: 'Offset your footprint', th: 'ชดเชยคาร์บอนฟุตพริ้นท์' },
+  meaning: {
+    en: 'A carbon credit pays for one tonne to be avoided or removed somewhere else. It does not lower your own footprint: only using less does that.',
+    th: 'คาร์บอนเครดิต 1 หน่วยคือการจ่ายเงินให้โครงการอื่นลดหรือดูดกลับก๊าซเรือนกระจก 1 ตัน ไม่ได้ทำให้คาร์บอนฟุตพริ้นท์ของคุณลดลง ตัวเลขจะลดได้ด้วยการใช้ให้น้อยลงเท่านั้น',
+  },
+  howMuch: { en: 'How much to offset', th: 'ต้องการชดเชยเท่าใด' },
+  neutral: { en: 'Carbon Neutral', th: 'ชดเชยทั้งหมด (Carbon Neutral)' },
+  neutralDetail: {
+    en: 'All of it, rounded up. You get a self-declaration, a receipt and a summary.',
+    th: 'ชดเชยเต็มจำนวนโดยปัดขึ้น ได้รับคำประกาศด้วยตนเอง ใบรับเงิน และสรุปการคำนวณ',
+  },
+  partial: { en: 'Partial offset', th: 'ชดเชยบางส่วน (Carbon Offset)' },
+  partialDetail: {
+    en: 'You choose the tonnes. You get a receipt and a summary.',
+    th: 'เลือกจำนวนตันเอง ได้รับใบรับเงินและสรุปการคำนวณ',
+  },
+  tonnes: { en: 'Tonnes to buy', th: 'จำนวนตันที่ซื้อ' },
+  tonnesFixed: { en: 'Your total, rounded up to whole tonnes.', th: 'ยอดรวมของคุณ ปัดขึ้นเป็นจำนวนตันเต็ม' },
+  tonnesRange: { en: 'Whole tonnes, from 1 to %{most}.', th: 'จำนวนตันเต็ม ตั้งแต่ 1 ถึง %{most}' },
+  priceEach: { en: '%{price} per tonne', th: 'ตันละ %{price}' },
+  amountDue: { en: 'Amount due', th: 'ยอดที่ต้องชำระ' },
+  onlyOnce: {
+    en: 'You can buy once for each assessment. After paying, you cannot add tonnes or reopen it.',
+    th: 'การประเมินแต่ละชุดซื้อได้ครั้งเดียว เมื่อชำระเงินแล้วจะซื้อเพิ่มหรือเปิดแก้ไขอีกไม่ได้',
+  },
+  testMode: { en: 'Test payments', th: 'ระบบชำระเงินทดสอบ' },
+  testModeDetail: {
+    en: 'No money moves and no credit is retired. The documents are marked TEST.',
+    th: 'ไม่มีการตัดเงินจริงและไม่มีการหักล้างคาร์บอนเครดิต เอกสารที่ได้จะมีคำว่า TEST',
+  },
+  toPayment: { en: 'Continue', th: 'ดำเนินการต่อ' },
+  resume: { en: 'Continue payment', th: 'ชำระเงินต่อ' },
+  needsNetwork: { en: 'Offsetting needs a connection.', th: 'ต้องเชื่อมต่ออินเทอร์เน็ตจึงจะชดเชยคาร์บอนได้' },
+  unavailable: { en: 'Offsetting is not available', th: 'ยังชดเชยคาร์บอนไม่ได้' },
+  payment: { en: 'Pay by card', th: 'ชำระเงินด้วยบัตร' },
+  testCards: { en: 'Fill in a test card', th: 'กรอกด้วยบัตรทดสอบ' },
+  payingCard: { en: 'Card that pays', th: 'บัตรที่ชำระผ่าน' },
+  declinedCard: { en: 'Card that is declined', th: 'บัตรที่ถูกปฏิเสธ' },
+  cardNumber: { en: 'Card number', th: 'หมายเลขบัตร' },
+  expiry: { en: 'Expiry (MM/YY)', th: 'วันหมดอายุ (ดด/ปป)' },
+  securityCode: { en: 'Security code', th: 'รหัสหลังบัตร' },
+  pay: { en: 'Pay %{amount}', th: 'ชำระ %{amount}' },
+  cancelOrder: { en: 'Cancel this order', th: 'ยกเลิกคำสั่งซื้อนี้' },
+  lapses: { en: 'An unpaid order lapses after 30 minutes.', th: 'คำสั่งซื้อที่ไม่ชำระภายใน 30 นาทีจะถูกยกเลิก' },
+  failed: { en: 'The payment did not go through', th: 'ชำระเงินไม่สำเร็จ' },
+  failedDetail: {
+    en: 'The card was declined, or the order had lapsed. Nothing was charged, and you can order again.',
+    th: 'บัตรถูกปฏิเสธหรือคำสั่งซื้อหมดเวลาแล้ว ไม่มีการตัดเงิน และสั่งซื้อใหม่ได้',
+  },
+  retryIsSafe: { en: 'Trying again never charges twice.', th: 'การลองอีกครั้งจะไม่ตัดเงินซ้ำ' },
+  certificate: { en: 'Certificate', th: 'ใบรับรอง' },
+  viewCertificate: { en: 'View certificate', th: 'ดูใบรับรอง' },
+  noCertificate: { en: 'No certificate yet', th: 'ยังไม่มีใบรับรอง' },
+  noCertificateDetail: {
+    en: 'One is issued once carbon credits have been paid for.',
+    th: 'ระบบจะออกให้เมื่อชำระค่าคาร์บอนเครดิตแล้ว',
+  },
+  documents: { en: 'Documents', th: 'เอกสาร' },
+  declaration: { en: 'Declaration', th: 'คำประกาศ' },
+  receipt: { en: 'Receipt', th: 'ใบรับเงิน' },
+  summary: { en: 'Summary', th: 'สรุป' },
+  download: { en: 'Download PDF', th: 'ดาวน์โหลด PDF' },
+  share: { en: 'Save or share PDF', th: 'บันทึกหรือแชร์ PDF' },
+  downloadFailed: { en: 'The file could not be saved. Try again.', th: 'บันทึกไฟล์ไม่สำเร็จ กรุณาลองอีกครั้ง' },
+});
+
+export const cardProblemTexts = defineTexts({
+  number: { en: 'Enter the 13 to 19 digits on the card.', th: 'กรอกตัวเลข 13 ถึง 19 หลักบนหน้าบัตร' },
+  expiry: { en: 'Enter the month and year, such as 08/30.', th: 'กรอกเดือนและปี เช่น 08/30' },
+  expired: { en: 'This card has expired.', th: 'บัตรนี้หมดอายุแล้ว' },
+  securityCode: { en: 'Enter 3 or 4 digits.', th: 'กรอกตัวเลข 3 หรือ 4 หลัก' },
+  notTestCard: { en: 'Only the two test cards work here.', th: 'ใช้ได้เฉพาะบัตรทดสอบสองใบด้านบน' },
+});
