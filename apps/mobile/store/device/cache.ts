@@ -33,8 +33,13 @@ const partsOf = ({ versions, documents, final }: Replica): [string, readonly unk
   return [...chunks, ['documents', documents], ['final', final ? [final] : []]];
 };
 
-// With the u flag, no slice ends in the middle of a surrogate pair.
-const SLICE = new RegExp(`[^]{1,${CHARACTERS_PER_ROW}}`, 'gu');
+const slicesOf = (items: readonly unknown[]): string[] => {
+  // Escaped, an emoji can be cut in two without either row holding half a character.
+  const text = JSON.stringify(items).replace(/[\uD800-\uDFFF]/g, (half) => `\\u${half.charCodeAt(0).toString(16)}`);
+  return Array.from({ length: Math.ceil(text.length / CHARACTERS_PER_ROW) }, (_, index) =>
+    text.slice(index * CHARACTERS_PER_ROW, (index + 1) * CHARACTERS_PER_ROW),
+  );
+};
 
 /**
  * Keeps replicas on the disk in small parts, and rewrites only the parts that changed. All of it can be fetched again:
@@ -73,8 +78,7 @@ export class Cache {
         parts.set(name, old);
         continue;
       }
-      const slices = JSON.stringify(items).match(SLICE) ?? [];
-      const fresh = slices.map((text): Row => [`${FOLDER}${id}/${this.newKey()}`, text]);
+      const fresh = slicesOf(items).map((text): Row => [`${FOLDER}${id}/${this.newKey()}`, text]);
       parts.set(name, { items, rowNames: fresh.map(([rowName]) => rowName) });
       rows.push(...fresh);
     }
@@ -94,11 +98,12 @@ export class Cache {
   }
 
   /** Gives up the details of one assessment that `mayGo`: finalized before drafts, and the oldest period first. */
-  evictOne(mayGo: (id: string) => boolean, sparing: Row[]): string[] {
+  evictOne(mayGo: (id: string) => boolean, writing: Row[]): string[] {
+    const beingSaved = (id: string): boolean => writing.some(([name]) => name === headName(id));
     const rank = ({ replica: { assessment } }: Saved): string =>
       `${assessment?.status === 'draft' ? 1 : 0}${assessment?.periodEnd}`;
     const [first] = [...this.saved.values()]
-      .filter(({ replica: { id }, parts }) => parts.size > 0 && mayGo(id) && sparing.at(-1)?.[0] !== headName(id))
+      .filter(({ replica: { id }, parts }) => parts.size > 0 && mayGo(id) && !beingSaved(id))
       .sort((a, b) => (rank(a) < rank(b) ? -1 : 1));
     return first ? this.release(first.replica.id) : [];
   }

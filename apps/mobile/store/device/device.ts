@@ -1,9 +1,9 @@
 import type { Inventory } from '@footprint/core/contract/assessments';
 import type { AxiosInstance } from 'axios';
 import * as z from 'zod/mini';
-import { ServerClock } from '@/lib/clock';
-import { errorCodeOf, RequestError } from '@/lib/requestError';
-import type { Storage } from '@/lib/storage';
+import { ServerClock } from '../../lib/clock';
+import { errorCodeOf, RequestError } from '../../lib/requestError';
+import type { Storage } from '../../lib/storage';
 import { Disk, parseRow } from './disk';
 import { Editor } from './editor';
 import { Exchange } from './exchange';
@@ -90,7 +90,11 @@ export class Device {
   }
 
   pull(id: string): Promise<void> {
-    return this.inTurn(() => this.exchange.pull(id));
+    return this.inTurn(async () => {
+      // The server has yet to hear of one that was made here, and its 404 would read as a deletion.
+      const view = this.workspace.views.get(id);
+      if (view?.replica.assessment || !view?.assessment) await this.exchange.pull(id);
+    });
   }
 
   /** Brings the list up to date, then what is worth having offline: drafts, what they are compared with, and the latest. */

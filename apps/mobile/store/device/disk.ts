@@ -1,5 +1,5 @@
 import type * as z from 'zod/mini';
-import type { Storage } from '@/lib/storage';
+import type { Storage } from '../../lib/storage';
 
 /** Part of every key. A release that changes a stored schema raises it and carries the older rows over. */
 const FORMAT_VERSION = 1;
@@ -18,7 +18,7 @@ export const parseRow = <T>(schema: z.ZodMiniType<T>, text: string | null | unde
 /** One user's rows. Operations run in the order in which they were asked for. */
 export class Disk {
   /** Names rows that can be fetched again and may go, the least missed first. None when nothing is left. */
-  expendable: (sparing: Row[]) => string[] = () => [];
+  expendable: (writing: Row[]) => string[] = () => [];
 
   private readonly prefix: string;
   private last: Promise<unknown> = Promise.resolve();

@@ -6,8 +6,8 @@ import { problemOf } from '@footprint/core/contract/fields';
 import { LIMITS } from '@footprint/core/contract/limits';
 import { answerInputSchema, decisionInputSchema } from '@footprint/core/contract/responses';
 import type * as z from 'zod/mini';
-import type { ServerClock } from '@/lib/clock';
-import { RequestError } from '@/lib/requestError';
+import type { ServerClock } from '../../lib/clock';
+import { RequestError } from '../../lib/requestError';
 import { saysTheSame, targetOf, type LocalEdit, type Queued } from './records';
 import type { Workspace } from './workspace';
 

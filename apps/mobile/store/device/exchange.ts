@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@footprint/core/contract/fields';
 import type { ErrorCode } from '@footprint/core/i18n/errors';
-import type { ServerClock } from '@/lib/clock';
-import { isRefusal, RequestError } from '@/lib/requestError';
+import type { ServerClock } from '../../lib/clock';
+import { isRefusal, RequestError } from '../../lib/requestError';
 import { firstBatch } from './batch';
 import { saysTheSame, targetOf, type LocalEdit, type Queued, type Version } from './records';
 import type { Server } from './server';
@@ -59,8 +59,7 @@ export class Exchange {
       this.workspace.compare();
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      const awaitsCreation = !known?.assessment && this.workspace.outbox.find(id, targetOf('assessment', id));
-      if (!awaitsCreation) this.drop(id, error.code);
+      this.drop(id, error.code);
     }
   }
 

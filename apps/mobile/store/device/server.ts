@@ -8,7 +8,7 @@ import {
 } from '@footprint/core/contract/sync';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import * as z from 'zod/mini';
-import { RequestError } from '@/lib/requestError';
+import { RequestError } from '../../lib/requestError';
 import type { LocalEdit } from './records';
 
 /** The calls that syncing makes. Every reply is checked against the contract, and sets the clock. */

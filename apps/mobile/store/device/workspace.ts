@@ -49,7 +49,7 @@ export class Workspace {
   ) {
     this.outbox = new Outbox(disk, () => this.publish());
     this.cache = new Cache(disk, newKey);
-    disk.expendable = (sparing) => this.cache.evictOne((id) => this.outbox.unsent(id).length === 0, sparing);
+    disk.expendable = (writing) => this.cache.evictOne((id) => this.outbox.unsent(id).length === 0, writing);
   }
 
   async load(): Promise<void> {
