@@ -39,6 +39,9 @@ export const bySite = (entries: readonly Entry[]): SiteEntries[] => {
 export const datesOf = ({ from, to }: Pick<Entry, 'from' | 'to'>): DateRange | null =>
   from !== null && to !== null ? { from, to } : null;
 
+/** A quantity for the whole period, as against a bill. */
+export const isTotal = (entry: Entry): boolean => entry.quantity !== null && entry.from === null;
+
 /**
  * The days of the period that an entry accounts for: all of them if it has no dates, and none if it is blank.
  * A receipt or bill with a single date stands for its month, unless that day is the share of a longer bill.

@@ -1,8 +1,8 @@
 import { Exact, quotient, sum } from '../../calculation/decimal';
 import type { UnitId } from '../../i18n/units';
 import { isMetered } from '../coverage';
-import { isBilledElectricity, isFuel, isMaterial } from '../sourceTraits';
-import { unit } from './fields';
+import { isBilledElectricity, isFuel, isMaterial, isRefrigerant } from '../sourceTraits';
+import { unit, unitOf } from './fields';
 import { defineCalculator } from './types';
 
 /** A quantity as printed. It has no working, unless its dates straddle the period and it becomes a share. */
@@ -11,7 +11,7 @@ export const bill = defineCalculator({
   title: { en: 'A bill runs over the start or end of the period', th: 'บิลคาบเกี่ยวต้นหรือปลายช่วงเวลา' },
   fits: isMetered,
   estimated: false,
-  fields: { quantity: { kind: 'number', label: { en: 'Quantity', th: 'ปริมาณ' } }, unit },
+  fields: { quantity: { kind: 'number', label: { en: 'Quantity', th: 'ปริมาณ' } }, unit: unitOf('quantity') },
   compute: (given) => ({ quantity: new Exact(given.quantity), unit: given.unit as UnitId }),
 });
 
@@ -73,6 +73,29 @@ export const meterReadings = defineCalculator({
     en: 'Meter (%{latest} − %{previous}) × multiplier %{multiplier}',
     th: 'เลขมิเตอร์ (%{latest} − %{previous}) × ตัวคูณ %{multiplier}',
   },
+});
+
+/** Asks for the unit's charge only so that it is not taken for the gas added, and so that a check can compare them. */
+export const topUp = defineCalculator({
+  id: 'top_up',
+  title: { en: 'I have a service report', th: 'มีใบรายงานการซ่อม' },
+  fits: isRefrigerant,
+  estimated: false,
+  fields: {
+    added: { kind: 'number', label: { en: 'Gas added, on the service report', th: 'น้ำยาที่เติม ตามใบรายงานการซ่อม' } },
+    unit: unitOf('added'),
+    charge: {
+      kind: 'number',
+      label: { en: 'Charge on the unit’s plate (optional)', th: 'ความจุน้ำยาตามป้ายเครื่อง (ไม่บังคับ)' },
+      hint: { en: 'In the same unit. It is not counted.', th: 'ใช้หน่วยเดียวกัน ตัวเลขนี้ไม่นำไปนับ' },
+      optional: true,
+    },
+  },
+  compute: (given) => ({ quantity: new Exact(given.added), unit: given.unit as UnitId }),
+  working: ({ charge }) =>
+    charge
+      ? { en: 'Gas added to a unit that holds %{charge} %{unit}', th: 'น้ำยาที่เติมให้เครื่องความจุ %{charge} %{unit}' }
+      : { en: 'Gas added', th: 'น้ำยาที่เติม' },
 });
 
 export const timeOfUse = defineCalculator({

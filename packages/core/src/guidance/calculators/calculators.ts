@@ -1,5 +1,5 @@
 import type { Category, Source } from '../../catalog/types';
-import { bahtPrice, bill, meterReadings, timeOfUse } from './bills';
+import { bahtPrice, bill, meterReadings, timeOfUse, topUp } from './bills';
 import {
   countSize,
   fertiliser,
@@ -18,7 +18,7 @@ import type { Calculator } from './types';
 /** Likeliest first: a card offers the first that fits it. */
 export const CALCULATORS: readonly Calculator[] = [
   ...[peopleDays, homeHours, commuting, roadTrips, flights, freight, roomNights],
-  ...[wastewaterCod, fertiliser, lifetimeUse, ownShare],
+  ...[topUp, wastewaterCod, fertiliser, lifetimeUse, ownShare],
   ...[bahtPrice, meterReadings, timeOfUse, bill, missingMonths, recurring, countSize, floorShare, floorArea],
 ];
 

@@ -3,7 +3,7 @@ import { product, quotient } from '../../calculation/decimal';
 import { followsOthers } from '../../calculation/card';
 import type { UnitId } from '../../i18n/units';
 import { isMaterial } from '../sourceTraits';
-import { people, unit, workingDays } from './fields';
+import { people, unitOf, workingDays } from './fields';
 import { defineCalculator } from './types';
 
 export const peopleDays = defineCalculator({
@@ -84,7 +84,7 @@ export const countSize = defineCalculator({
   fields: {
     pieces: { kind: 'number', label: { en: 'How many', th: 'จำนวนชิ้นหรือถัง' } },
     size: { kind: 'number', label: { en: 'Size of each', th: 'ขนาดต่อชิ้น' } },
-    unit,
+    unit: unitOf('size'),
   },
   compute: (given) => ({ quantity: product(given.pieces, given.size), unit: given.unit as UnitId }),
   working: { en: '%{pieces} × %{size} %{unit}', th: '%{pieces} × %{size} %{unit}' },
@@ -99,7 +99,7 @@ export const recurring = defineCalculator({
   estimated: true,
   fields: {
     amount: { kind: 'number', label: { en: 'Usual amount', th: 'ปริมาณโดยปกติ' } },
-    unit,
+    unit: unitOf('amount'),
     per: {
       kind: 'choice',
       label: { en: 'How often', th: 'ความถี่' },
@@ -147,7 +147,7 @@ export const ownShare = defineCalculator({
   estimated: false,
   fields: {
     reported: { kind: 'number', label: { en: 'Their reported emissions', th: 'ปริมาณการปล่อยที่กิจการนั้นรายงาน' } },
-    unit,
+    unit: unitOf('reported'),
     share: { kind: 'number', label: { en: 'Your share (%)', th: 'สัดส่วนของเรา (%)' }, max: '100' },
   },
   compute: (given) => ({ quantity: product(given.reported, given.share, '0.01'), unit: given.unit as UnitId }),

@@ -1,7 +1,7 @@
 import { overlapOf, rangeOf, type Period } from '../../calculation/dates';
 import type { Source } from '../../catalog/types';
 import type { Entry } from '../../contract/entries';
-import { bySite, coveredDays, datesOf, siteKey } from '../coverage';
+import { bySite, coveredDays, datesOf, isTotal, siteKey } from '../coverage';
 import { findCalculator } from './calculators';
 import { evaluate } from './evaluate';
 import { paperOf } from './share';
@@ -18,6 +18,12 @@ export const overlappedEstimates = (
     const days = coveredDays(entry, period);
     return days && overlapOf(days, datesOf(bill) ?? rangeOf(period));
   });
+
+/** What a new amount may be meant to replace: a total typed for the whole period and, if it is no guess, estimates. */
+export const rivalsOf = (amount: Amount, site: string | null, entries: readonly Entry[], period: Period): Entry[] => [
+  ...entries.filter((entry) => isTotal(entry) && !entry.working && siteKey(entry.site) === siteKey(site)),
+  ...(amount.working?.estimated ? [] : overlappedEstimates({ ...amount, site }, entries, period)),
+];
 
 export type Recalculation = { entry: Entry; amount: Amount };
 

@@ -4,6 +4,8 @@ import type { Field } from './types';
 
 export const unit: Field = { kind: 'unit', label: { en: 'Unit', th: 'หน่วยวัด' } };
 
+export const unitOf = (field: string): Field => ({ ...unit, kind: 'unit', of: field });
+
 export const people: Field = { kind: 'number', label: { en: 'People', th: 'จำนวนคน' } };
 
 export const workingDays: Field = {

@@ -3,7 +3,7 @@ import { Exact, product, quotient } from '../../calculation/decimal';
 import type { UnitId } from '../../i18n/units';
 import { isMetered } from '../coverage';
 import { isBilledElectricity } from '../sourceTraits';
-import { unit } from './fields';
+import { unitOf } from './fields';
 import { defineCalculator, type Field } from './types';
 
 const ownArea: Field = { kind: 'number', label: { en: 'Your floor area (m²)', th: 'พื้นที่ที่ใช้ (ตร.ม.)' } };
@@ -19,7 +19,7 @@ export const floorShare = defineCalculator({
   estimated: true,
   fields: {
     building: { kind: 'number', label: { en: 'The whole building’s use', th: 'ยอดใช้รวมทั้งอาคาร' } },
-    unit,
+    unit: unitOf('building'),
     ownArea,
     buildingArea: {
       kind: 'number',

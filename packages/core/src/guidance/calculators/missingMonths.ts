@@ -20,6 +20,7 @@ export const missingMonths = defineCalculator({
   },
   fits: (source) => isMetered(source) || isFuel(source) || source.categories[0] === 's3_cat05',
   estimated: true,
+  findsDates: true,
   fields: {},
   compute: (_, { source, assessment, entries, dates }) => {
     const known = entries.filter(

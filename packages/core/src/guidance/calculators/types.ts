@@ -32,7 +32,7 @@ export type Field = FieldBase &
   (
     | { kind: 'number'; optional?: boolean; aboveZero?: boolean; max?: DecimalString }
     | { kind: 'choice'; options: Record<string, Text> }
-    | { kind: 'unit' }
+    | { kind: 'unit'; /** The number field that it measures, if only one. */ of?: string }
   );
 
 export type Computed = {
@@ -57,6 +57,8 @@ export type Calculator<Name extends string = string> = {
   fits: (source: Source, category: Category) => boolean;
   /** Whether it guesses. */
   estimated: boolean;
+  /** It finds its own dates, so the form asks for none. */
+  findsDates?: boolean;
   fields: Record<Name, Field>;
   compute(inputs: Inputs<Name>, situation: Situation): Computed | Computed[] | Refusal;
   /** The arithmetic up to the equals sign, with a `%{placeholder}` for each input or found figure. */
