@@ -1,0 +1,1 @@
+export { EntriesStep as default } from '@/components/entries/EntriesStep';

@@ -1,0 +1,58 @@
+import { followsOthers } from '@footprint/core/calculation/card';
+import { isPlain } from '@footprint/core/guidance/cardEntries';
+import { categoryTexts } from '@footprint/core/i18n/terms';
+import { memo, useCallback, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Panel } from '@/components/ui/Panel';
+import { useTranslate } from '@/store/language';
+import { space } from '@/theme';
+import { CardActions } from './CardActions';
+import { CardHeader } from './CardHeader';
+import { useCardView } from './cardView';
+import { CardWorking } from './CardWorking';
+import { EntryList } from './EntryList';
+import { MonthGrid } from './MonthGrid';
+import { PlainEntry } from './PlainEntry';
+import { SiteStrips } from './SiteStrips';
+import { StaleNotice } from './StaleNotice';
+import type { Open } from './tools';
+
+type Props = {
+  assessmentId: string;
+  cardKey: string;
+  byMonth: boolean;
+  open: Open;
+  onMonthsDone: (key: string) => void;
+};
+
+export const SourceCard = memo(
+  ({ assessmentId, cardKey: key, byMonth, open, onMonthsDone }: Props): ReactElement | null => {
+    const t = useTranslate();
+    const view = useCardView(assessmentId, key);
+    const closeMonths = useCallback(() => onMonthsDone(key), [onMonthsDone, key]);
+    if (!view) return null;
+    const { at, card, entries, frame } = view;
+    const { source, category } = card;
+    const inGrid = byMonth && !frame.locked;
+    const plain = isPlain(entries) && !followsOthers(source);
+    const name = source.categories.length > 1 ? `${t(source.name)}, ${t(categoryTexts[category])}` : t(source.name);
+    return (
+      <Panel role="group" aria-label={name} testID={`card-${key}`} style={styles.card}>
+        <CardHeader card={card} entries={entries} />
+        {inGrid && <MonthGrid view={view} open={open} onDone={closeMonths} />}
+        {!inGrid && plain && <PlainEntry view={view} open={open} />}
+        {!inGrid && !plain && (
+          <>
+            <SiteStrips view={view} />
+            <EntryList view={view} open={open} />
+          </>
+        )}
+        {!frame.locked && <StaleNotice view={view} />}
+        <CardWorking view={view} />
+        {!frame.locked && <CardActions {...{ at, source, category, plain, byMonth, open }} />}
+      </Panel>
+    );
+  },
+);
+
+const styles = StyleSheet.create({ card: { marginTop: space.md } });
