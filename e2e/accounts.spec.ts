@@ -47,6 +47,7 @@ test('a newcomer signs up, sets up her organization and finds no assessments yet
 
 test('a mailed link signs in once, and offers to set a password', async ({ page, server, owner }) => {
   await page.goto('/sign-in');
+  await page.getByRole('radio', { name: 'English' }).click();
   await field(page, 'E-mail').fill(owner.email);
   await press(page, 'Send me a sign-in link');
   await expect(page.getByText('This server does not send mail')).toBeVisible();

@@ -3,6 +3,7 @@ import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { Overlays } from '@/components/shell/Overlays';
+import { useCovered } from '@/components/shell/useCovered';
 import { useLaunch } from '@/components/shell/useLaunch';
 import { SlowCallSpinner } from '@/components/sync/SlowCallSpinner';
 import { useGate } from '@/store/gate';
@@ -15,6 +16,7 @@ const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 
 const RootLayout = (): ReactElement | null => {
   const ready = useLaunch();
+  const covered = useCovered();
   const gate = useGate();
   if (!ready) return null;
   return (
@@ -36,7 +38,7 @@ const RootLayout = (): ReactElement | null => {
           </Stack.Protected>
         </Stack>
         <SlowCallSpinner />
-        <Overlays />
+        {!covered && <Overlays />}
       </ThemeProvider>
     </QueryClientProvider>
   );

@@ -1,3 +1,4 @@
+import { plainCharacters } from '@footprint/core/calculation/numbers';
 import type { OrganizationInput } from '@footprint/core/contract/accounts';
 import { api } from '@/lib/api';
 import { RequestError } from '@/lib/requestError';
@@ -29,5 +30,12 @@ export const joinOrganization = (code: string): Promise<void> => thenRefresh(api
 export const leaveOrganization = (): Promise<void> =>
   thenRefresh(api.delete(`${organizationPath()}/members/${useSession.getState().user?.id}`));
 
-export const deleteOrganization = (name: string): Promise<void> =>
-  thenRefresh(api.delete(organizationPath(), { data: { name } }));
+// The same Thai syllable can be typed in two ways, which compatibility form makes one.
+const comparable = (name = ''): string => plainCharacters(name).normalize('NFKC').toLowerCase();
+
+/** Deletes nothing unless `typedName` is the organization's name. */
+export const deleteOrganization = async (typedName: string): Promise<void> => {
+  if (comparable(typedName) !== comparable(useSession.getState().organization?.name))
+    throw new RequestError('name_mismatch');
+  await thenRefresh(api.delete(organizationPath()));
+};

@@ -4,10 +4,11 @@ import { KeyboardAvoidingView, Modal, StyleSheet, useWindowDimensions, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FormScroll } from '@/components/shell/FormScroll';
 import { Overlays } from '@/components/shell/Overlays';
+import { useCovered } from '@/components/shell/useCovered';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { confirm } from '@/store/feedback';
+import { confirm, useFeedback } from '@/store/feedback';
 import { useTranslate } from '@/store/language';
 import { colors, column, GUTTER, space } from '@/theme';
 import { SheetFrame } from './SheetFrame';
@@ -32,6 +33,8 @@ type Props = {
  */
 export const Sheet = ({ title, onClose, leading, footer, dirty, tall, children }: Props): ReactElement => {
   const t = useTranslate();
+  const covered = useCovered();
+  const asking = useFeedback(({ question }) => !!question);
   const insets = useSafeAreaInsets();
   const [room, setRoom] = useState(useWindowDimensions().height);
   const maxHeight = room - insets.top - space.xl;
@@ -50,7 +53,14 @@ export const Sheet = ({ title, onClose, leading, footer, dirty, tall, children }
     <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={close} />
   );
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      aria-hidden={covered || asking}
+      onRequestClose={close}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
           <SheetFrame maxHeight={maxHeight} backdrop={backdrop} onDragAway={close}>
@@ -71,7 +81,7 @@ export const Sheet = ({ title, onClose, leading, footer, dirty, tall, children }
           </SheetFrame>
         </View>
       </KeyboardAvoidingView>
-      <Overlays />
+      {!covered && <Overlays />}
     </Modal>
   );
 };
