@@ -16,11 +16,12 @@ import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { notify } from '@/store/feedback';
-import { useLocale, useTranslate } from '@/store/language';
+import { useTranslate } from '@/store/language';
 import { attempt, writeEntry, removeEntries, addAmounts } from './cardEdits';
 import { currentEntries, type CardView } from './cardView';
+import { RivalQuestion } from './RivalQuestion';
 import type { Draft, EntryForm } from './useEntryForm';
-import { quantityOf, summaryOf } from './wording';
+import { quantityOf } from './wording';
 
 type Props = {
   view: CardView;
@@ -30,8 +31,6 @@ type Props = {
   onRefused: () => void;
   onSaved: () => void;
 };
-
-const MOST_NAMED = 3;
 
 /** The sheet's result and its Save, which first asks what to do with anything that the entry would double. */
 export const EntryFooter = ({
@@ -43,7 +42,7 @@ export const EntryFooter = ({
   onSaved,
 }: Props): ReactElement => {
   const t = useTranslate();
-  const locale = useLocale();
+
   const [askedAbout, setAskedAbout] = useState<Draft | null>(null);
   const { at, card, frame } = view;
   const [amount] = amounts;
@@ -74,21 +73,7 @@ export const EntryFooter = ({
     else save([]);
   };
 
-  if (askedAbout === draft && rivals.length > 0) {
-    const named = rivals.slice(0, MOST_NAMED).map((rival) => summaryOf(rival, locale));
-    const entries = named.join('; ') + (rivals.length > MOST_NAMED ? ` (+${rivals.length - MOST_NAMED})` : '');
-    return (
-      <>
-        <Txt variant="caption" tone="warning" role="alert">
-          {t(billTexts.rivals, { entries })}
-        </Txt>
-        <Row wrap>
-          <Button grow variant="secondary" label={t(billTexts.keepBoth)} onPress={() => save([])} />
-          <Button grow label={t(billTexts.replace)} onPress={() => save(rivals)} />
-        </Row>
-      </>
-    );
-  }
+  if (askedAbout === draft && rivals.length > 0) return <RivalQuestion rivals={rivals} onSave={save} />;
 
   const line = amounts.length === 1 && amount && calculateLine({ ...amount, id: '', ownFactor }, source);
   return (

@@ -8,15 +8,17 @@ import { useTranslate } from '@/store/language';
 
 type Props = {
   source: Source;
-  value: UnitId;
+  value: UnitId | null;
   onChange: (unit: UnitId) => void;
   label?: string;
+  hint?: string;
+  error?: string;
   /** Drawn beside a quantity, with no label above. */
   beside?: boolean;
   disabled?: boolean;
 };
 
-export const UnitSelect = memo(({ source, value, onChange, label, beside, disabled }: Props): ReactElement => {
+export const UnitSelect = memo(({ source, value, onChange, label, beside, ...field }: Props): ReactElement => {
   const t = useTranslate();
   return (
     <SelectField
@@ -25,7 +27,7 @@ export const UnitSelect = memo(({ source, value, onChange, label, beside, disabl
       options={source.allowedUnits.map(({ unit }) => ({ value: unit, label: t(unitTexts[unit].name) }))}
       value={value}
       onChange={(unit) => unit !== value && onChange(unit)}
-      disabled={disabled}
+      {...field}
       style={beside && styles.beside}
     />
   );

@@ -50,7 +50,7 @@ export const removeEntries = (at: CardRef, source: Source, entries: readonly Ent
   if (currentEntries(at).length === 0) addEntries(at.assessmentId, [blank]);
 };
 
-export type Details = Pick<Entry, 'site' | 'note' | 'ownFactor'>;
+export type Details = Pick<Entry, 'site' | 'note' | 'ownFactor'> & { documentIds?: string[] };
 
 /**
  * A bill is always a new entry, so that two colleagues' bills never overwrite each other. Only a total for the whole
@@ -60,7 +60,8 @@ export const addAmounts = (at: CardRef, source: Source, amounts: Amount[], detai
   const [first] = amounts;
   const blank = plainEntry(currentEntries(at));
   if (first?.from === null && details.site === null && blank?.quantity === null) {
-    writeEntry(at, source, blank, { ...first, ...details, note: details.note || blank.note });
+    const documentIds = [...blank.documentIds, ...(details.documentIds ?? [])];
+    writeEntry(at, source, blank, { ...first, ...details, note: details.note || blank.note, documentIds });
   } else {
     addEntries(
       at.assessmentId,
