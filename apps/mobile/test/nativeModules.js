@@ -11,7 +11,7 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').getRandomValues }));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
