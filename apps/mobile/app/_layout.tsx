@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { useOfflineExports } from '@/components/report/useOfflineExports';
 import { Overlays } from '@/components/shell/Overlays';
 import { useCovered } from '@/components/shell/useCovered';
 import { useLaunch } from '@/components/shell/useLaunch';
@@ -18,6 +19,7 @@ const RootLayout = (): ReactElement | null => {
   const ready = useLaunch();
   const covered = useCovered();
   const gate = useGate();
+  useOfflineExports(ready && gate === '/');
   if (!ready) return null;
   return (
     <QueryClientProvider client={queryClient}>

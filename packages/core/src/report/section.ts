@@ -1,0 +1,30 @@
+import type { DecimalString } from '../calculation/decimal';
+import type { Inventory } from '../contract/assessments';
+import type { Locale, Translate } from '../i18n/text';
+import type { Summary } from './summary';
+
+/** What each part of the report is built from. */
+export type ReportContext = { inventory: Inventory; summary: Summary; locale: Locale; t: Translate };
+
+/** Emissions. Each layout shows tonnes, with the kilograms beside them. */
+export type Amount = { kg: DecimalString };
+
+/** A figure stays an exact decimal until a layout prints it. Without `places`, every digit shows. */
+export type Cell = string | Amount | { percent: DecimalString } | { number: DecimalString; places?: number };
+
+/** The kind aligns a column. Any column may hold words, such as "Not assessed" in place of an amount. */
+export type Column = { heading: string; kind: 'text' | 'number' | 'amount' };
+
+export type Table = { columns: Column[]; rows: Cell[][]; total?: Cell[] };
+
+/** One part of the report, already in its language. */
+export type Section = { title: string; facts?: [label: string, value: string][]; table?: Table; notes: string[] };
+
+export const textColumn = (heading: string): Column => ({ heading, kind: 'text' });
+export const numberColumn = (heading: string): Column => ({ heading, kind: 'number' });
+export const amountColumn = (heading: string): Column => ({ heading, kind: 'amount' });
+
+export const isAmount = (cell: Cell): cell is Amount => typeof cell === 'object' && 'kg' in cell;
+
+/** The notes that apply. */
+export const present = (notes: (string | null | false)[]): string[] => notes.filter((note): note is string => !!note);

@@ -1,0 +1,114 @@
+import { isCounted, isEmpty } from '../../calculation/card';
+import { Exact, percentOf, sum, wholeTonnes, type DecimalString } from '../../calculation/decimal';
+import { headingTexts, reportTexts, resultTexts, scopeMeaningTexts } from '../../i18n/report';
+import { summaryTexts } from '../../i18n/summary';
+import { scopeTexts, terms } from '../../i18n/terms';
+import {
+  amountColumn,
+  numberColumn,
+  present,
+  textColumn,
+  type Cell,
+  type ReportContext,
+  type Section,
+} from '../section';
+import { cardName } from '../summary';
+
+const allOf = (kg: DecimalString): Cell => ({ percent: percentOf(kg, kg, 1) });
+
+export const scopesSection = ({ summary, t }: ReportContext): Section => ({
+  title: t(resultTexts.byScope),
+  table: {
+    columns: [
+      textColumn(t(headingTexts.scope)),
+      amountColumn(t(headingTexts.tonnes)),
+      numberColumn(t(headingTexts.share)),
+    ],
+    rows: summary.scopes.map(({ scope, name, kg, percent }) => [
+      `${name}: ${t(scopeMeaningTexts[scope])}`,
+      kg === null ? t(terms.notAssessed) : { kg },
+      percent === null ? '' : { percent },
+    ]),
+    total: [t(reportTexts.total), { kg: summary.totalKg }, allOf(summary.totalKg)],
+  },
+  notes: present([t(resultTexts.gross), summary.scopesNote]),
+});
+
+export const sourcesSection = ({ inventory: { footprint }, summary, t }: ReportContext): Section => ({
+  title: t(resultTexts.bySource),
+  table: {
+    columns: [
+      textColumn(t(headingTexts.source)),
+      amountColumn(t(headingTexts.tonnes)),
+      numberColumn(t(headingTexts.share)),
+      textColumn(t(headingTexts.scope)),
+    ],
+    rows: [
+      ...summary.sources.map(({ card, name, percent }) => [
+        name,
+        { kg: card.kg },
+        { percent },
+        t(scopeTexts[card.source.scope]),
+      ]),
+      ...footprint.cards
+        .filter((card) => isCounted(card) && isEmpty(card))
+        .map((card) => [
+          cardName(card, footprint.cards, t),
+          t(reportTexts.noValue),
+          '',
+          t(scopeTexts[card.source.scope]),
+        ]),
+    ],
+    total: [t(reportTexts.total), { kg: summary.totalKg }, allOf(summary.totalKg), ''],
+  },
+  notes: present([summary.sourcesNote]),
+});
+
+export const apartSection = ({ inventory: { footprint }, t }: ReportContext): Section => {
+  const gases = footprint.cards.filter((card) => card.source.countsTowards === 'non_kyoto' && !isEmpty(card));
+  const names = gases.length > 0 ? ` (${gases.map((card) => t(card.source.name)).join(', ')})` : '';
+  return {
+    title: t(reportTexts.inNoTotal),
+    table: {
+      columns: [textColumn(t(headingTexts.item)), amountColumn(t(headingTexts.tonnes))],
+      rows: [
+        [t(summaryTexts.biogenic), { kg: footprint.biogenicKg }],
+        [t(resultTexts.nonKyoto) + names, { kg: footprint.nonKyotoKg }],
+      ],
+    },
+    notes: [t(resultTexts.apartNote)],
+  };
+};
+
+export const intensitySection = ({ inventory: { footprint }, summary, t }: ReportContext): Section => {
+  const recordedKg = new Exact(footprint.totalKg).minus(footprint.estimatedKg).toFixed();
+  return {
+    title: t(resultTexts.intensity),
+    table: {
+      columns: [
+        textColumn(t(headingTexts.item)),
+        amountColumn(t(headingTexts.tonnes)),
+        numberColumn(t(headingTexts.share)),
+      ],
+      rows: [
+        [t(resultTexts.perPerson), { kg: summary.perPersonKg }, ''],
+        [t(resultTexts.fromRecords), { kg: recordedKg }, { percent: percentOf(recordedKg, footprint.totalKg, 1) }],
+        [t(resultTexts.fromEstimates), { kg: footprint.estimatedKg }, { percent: summary.estimatedPercent }],
+      ],
+    },
+    notes: [],
+  };
+};
+
+export const tgoSection = ({ summary, t }: ReportContext): Section => ({
+  title: t(resultTexts.tgo),
+  table: {
+    columns: [textColumn(t(headingTexts.scope)), numberColumn(t(headingTexts.wholeTonnes))],
+    rows: summary.scopes.map(({ name, kg }) => [
+      name,
+      kg === null ? t(terms.notAssessed) : { number: wholeTonnes(kg) },
+    ]),
+    total: [t(reportTexts.total), { number: sum(summary.scopes.map(({ kg }) => wholeTonnes(kg ?? '0'))).toFixed() }],
+  },
+  notes: [t(resultTexts.tgoNote)],
+});
