@@ -1,6 +1,6 @@
 import type { Inventory } from '@footprint/core/contract/assessments';
-import type { Reply } from '@footprint/core/guidance/questions/answering';
-import type { Question } from '@footprint/core/guidance/questions/types';
+import { replyTo, toggleChoice, type Reply } from '@footprint/core/guidance/questions/answering';
+import type { Choice, Question } from '@footprint/core/guidance/questions/types';
 import { changeSelection, type SelectionChange } from '@footprint/core/guidance/selection';
 import { errorTexts } from '@footprint/core/i18n/errors';
 import { stepSourcesTexts as texts } from '@footprint/core/i18n/stepSources';
@@ -48,10 +48,14 @@ export const selectSources = async (
   keys: { add?: string[]; remove?: string[] },
 ): Promise<boolean> => (await applyChange(assessmentId, (inventory) => changeSelection(inventory, keys))) !== null;
 
-export const saveReply = async (
+const saveReply = (assessmentId: string, question: Question, plan: (inventory: Inventory) => Reply): Promise<unknown> =>
+  applyChange(assessmentId, plan, ({ answer }) => saveAnswer(assessmentId, question.id, answer));
+
+export const answerQuestion = (
   assessmentId: string,
   question: Question,
-  plan: (inventory: Inventory) => Reply,
-): Promise<void> => {
-  await applyChange(assessmentId, plan, ({ answer }) => saveAnswer(assessmentId, question.id, answer));
-};
+  value: 'yes' | 'no' | 'unsure',
+): Promise<unknown> => saveReply(assessmentId, question, (inventory) => replyTo(inventory, question, value));
+
+export const toggleQuestionChoice = (assessmentId: string, question: Question, choice: Choice): Promise<unknown> =>
+  saveReply(assessmentId, question, (inventory) => toggleChoice(inventory, question, choice));

@@ -127,6 +127,8 @@ export const ICONS = {
   plug: 'power',
   shop: 'storefront',
   investment: 'account-balance',
+  livestock: 'pets',
+  medicine: 'medical-services',
 } as const satisfies Record<string, keyof typeof MaterialIcons.glyphMap>;
 
 export type IconName = keyof typeof ICONS;

@@ -9,7 +9,7 @@ import { upstream } from './questions/purchases';
 /** What choosing sources reads. */
 export type Selection = Pick<Inventory, 'assessment' | 'entries' | 'answers'>;
 
-export type BlankEntry = Pick<Entry, 'factorId' | 'category' | 'unit' | 'suggested' | 'site'>;
+export type BlankEntry = Pick<Entry, 'factorId' | 'category' | 'quantity' | 'unit' | 'suggested' | 'site'>;
 
 export type SelectionChange = {
   add: BlankEntry[];
@@ -61,6 +61,7 @@ export const isUpstreamCard = (assessment: Selection['assessment'], key: string)
 export const blankEntry = (source: Source, category: Category | null, suggested = false): BlankEntry => ({
   factorId: source.id,
   category,
+  quantity: null,
   unit: source.allowedUnits[0].unit,
   suggested,
   site: null,

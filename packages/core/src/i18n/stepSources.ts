@@ -1,24 +1,24 @@
 import { defineTexts } from './text';
 
 export const stepSourcesTexts = defineTexts({
-  heading: { en: 'Where do emissions come from?', th: 'ก๊าซเรือนกระจกมาจากไหนบ้าง' },
+  heading: { en: 'What causes emissions?', th: 'ก๊าซเรือนกระจกมาจากไหนบ้าง' },
   views: { en: 'How to choose sources', th: 'วิธีเลือกแหล่งปล่อย' },
   questions: { en: 'Questions', th: 'ตอบคำถาม' },
   checklist: { en: 'Checklist', th: 'เลือกเอง' },
   suggest: { en: 'Suggest', th: 'แนะนำให้' },
   answered: { en: '%{answered} of %{asked} answered', th: 'ตอบแล้ว %{answered} จาก %{asked} ข้อ' },
+  needOne: { en: 'Choose at least one', th: 'เลือกอย่างน้อย 1 แหล่ง' },
   sources: { en: { one: '1 source', other: '%{count} sources' }, th: '%{count} แหล่งปล่อย' },
 
   aboutPeriod: {
-    en: 'Answer for %{range}. You can skip any question.',
-    th: 'ตอบตามที่เกิดขึ้นในช่วง %{range} ข้ามข้อใดก็ได้',
+    en: 'Answer for %{range}. Tap all that apply, and skip what you like.',
+    th: 'ตอบตามที่เกิดขึ้นในช่วง %{range} เลือกได้หลายตัวเลือก และข้ามข้อใดก็ได้',
   },
   yes: { en: 'Yes', th: 'ใช่' },
   no: { en: 'No', th: 'ไม่' },
   unsure: { en: 'Not sure', th: 'ไม่แน่ใจ' },
   remindLater: { en: 'We’ll remind you at Review.', th: 'แอปจะเตือนอีกครั้งในขั้นสรุปผล' },
   more: { en: 'More…', th: 'อื่น ๆ…' },
-  pickOne: { en: 'Tap all that apply.', th: 'เลือกได้มากกว่าหนึ่งข้อ' },
   added: { en: 'Added: %{sources}', th: 'เพิ่มแล้ว: %{sources}' },
   followsLater: {
     en: 'It will be added with the fuel and electricity that you choose.',
@@ -55,7 +55,7 @@ export const stepSourcesTexts = defineTexts({
   },
   kinds: { en: '%{count} kinds', th: '%{count} ชนิด' },
   whatFor: { en: 'What is it for?', th: 'ใช้กับอะไร' },
-  aboutSource: { en: 'About %{source}', th: 'เกี่ยวกับ%{source}' },
+  aboutSource: { en: 'About %{source}', th: 'เกี่ยวกับ %{source}' },
 
   suggested: { en: 'Suggested', th: 'แอปแนะนำ' },
   suggestedCount: {

@@ -1,0 +1,33 @@
+import type { Topic } from '@footprint/core/guidance/questions/types';
+import type { IconName } from '@/components/ui/icons';
+
+export const TOPIC_ICONS: Record<Topic, IconName> = {
+  electricity: 'electricity',
+  vehicle: 'car',
+  cooling: 'snowflake',
+  flame: 'fire',
+  generator: 'generator',
+  machinery: 'forklift',
+  drain: 'toilet',
+  extinguisher: 'extinguisher',
+  solar: 'solar',
+  factory: 'factory',
+  plant: 'leaf',
+  animal: 'livestock',
+  medicine: 'medicine',
+  water: 'water',
+  paper: 'paper',
+  goods: 'goods',
+  services: 'bill',
+  equipment: 'machine',
+  fuel: 'fuel',
+  freight: 'truck',
+  waste: 'waste',
+  flight: 'flight',
+  commute: 'commute',
+  hotel: 'hotel',
+  building: 'building',
+  shop: 'shop',
+  money: 'investment',
+  other: 'gas',
+};
