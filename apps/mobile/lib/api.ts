@@ -14,9 +14,7 @@ const serverOrigin = (): string => {
   return `http://${Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? 'localhost'}:3000`;
 };
 
-export const API_URL = `${serverOrigin()}/api/v1`;
-
-export const api = createHttp({ baseURL: API_URL });
+export const api = createHttp({ baseURL: `${serverOrigin()}/api/v1` });
 
 let bearer: { token: string; onExpired: () => void } | null = null;
 
@@ -24,7 +22,7 @@ export const setBearer = (next: typeof bearer): void => {
   bearer = next;
 };
 
-export const authHeaders = (): Record<string, string> => (bearer ? { Authorization: `Bearer ${bearer.token}` } : {});
+const authHeaders = (): Record<string, string> => (bearer ? { Authorization: `Bearer ${bearer.token}` } : {});
 
 const countSlow = (change: number): void => network.setState(({ slowCalls }) => ({ slowCalls: slowCalls + change }));
 

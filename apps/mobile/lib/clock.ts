@@ -6,10 +6,14 @@ export class ServerClock {
 
   constructor(readonly deviceMs: () => number) {}
 
-  /** A reply is always a little old, so the estimate errs towards the past, which the server never refuses. */
-  learn(serverTime: unknown): void {
+  /**
+   * The server read its clock some time between `askedAtMs` and now. An offset that fits is kept, so that one slow
+   * reply does not spoil it. A new one errs towards the past, which the server never refuses.
+   */
+  learn(serverTime: unknown, askedAtMs = this.deviceMs()): void {
     const serverMs = Date.parse(String(serverTime));
-    if (!Number.isNaN(serverMs)) this.offsetMs = serverMs - this.deviceMs();
+    const least = serverMs - this.deviceMs();
+    if (this.offsetMs < least || this.offsetMs > serverMs - askedAtMs) this.offsetMs = least;
   }
 
   /** A stamp for an edit made at `madeAtMs` by the device's clock: not in the future, but after each version given. */

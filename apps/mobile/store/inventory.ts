@@ -1,13 +1,12 @@
 import type { Assessment, Inventory } from '@footprint/core/contract/assessments';
-import { useLocalSearchParams } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useOnline } from './connection';
-import type { SaveState } from './device/workspace';
+import type { SaveState, Snapshot } from './device/workspace';
 import { running, useSync, type ListState } from './sync';
 
 export { refreshAssessments } from './sync';
-export type { SaveState };
 
 export const useAssessmentId = (): string => useLocalSearchParams<{ id: string }>().id;
 
@@ -30,8 +29,18 @@ export const useInventory = <T>(id: string, selector: (inventory: Inventory) => 
   });
 };
 
+/** Home and History stay mounted behind the wizard, and must not be drawn again at each of its keystrokes. */
+const useWhileFocused = <T>(selector: (snapshot: Snapshot) => T): T => {
+  const focused = useIsFocused();
+  const last = useRef<{ selected: T }>(null);
+  return useSync((snapshot) => {
+    if (focused || !last.current) last.current = { selected: selector(snapshot) };
+    return last.current.selected;
+  });
+};
+
 /** The latest period first, with totals that include unsent edits. */
-export const useAssessments = (): readonly Assessment[] => useSync(({ assessments }) => assessments);
+export const useAssessments = (): readonly Assessment[] => useWhileFocused(({ assessments }) => assessments);
 
 /** With assessments on the device there is something to show, whatever the server says. */
 export const useListState = (): ListState =>
@@ -46,7 +55,7 @@ export const pullAssessment = async (id: string): Promise<void> => {
 
 /** For screens outside an assessment's layout. Fetches the details if the device lacks them. */
 export const useOpenInventory = (id: string | undefined): Inventory | undefined => {
-  const inventory = useSync(({ inventories }) => (id ? inventories[id] : undefined));
+  const inventory = useWhileFocused(({ inventories }) => (id ? inventories[id] : undefined));
   const online = useOnline();
   const missing = !inventory;
   useEffect(() => {

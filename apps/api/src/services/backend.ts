@@ -31,7 +31,9 @@ const providersFor = ({ DATA_DIR, SMTP_URL, MAIL_FROM, PUBLIC_URL, AI_PROVIDER }
   payments: localGateway,
   recognizer: AI_PROVIDER === 'fixed' ? fixedRecognizer : createLocalRecognizer(),
   suggest: AI_PROVIDER === 'fixed' ? fixedSuggester : tableSuggester,
-  renderCertificate: () => Promise.reject(new Error('No renderer')),
+  // pdfkit loads with the first certificate, so that the server starts sooner.
+  renderCertificate: async (...request) =>
+    (await import('../providers/certificate/renderCertificate')).renderCertificate(...request),
 });
 
 export const createBackend = (db: Db, settings: Backend['settings'], replaced?: Partial<Providers>): Backend => ({

@@ -44,7 +44,7 @@ export class Device {
     const newKey = (): string => `${run}-${(count++).toString(36).padStart(6, '0')}`;
     this.disk = new Disk(storage, member.user.id);
     this.clock = new ServerClock(nowMs);
-    this.server = new Server(http, (serverTime) => this.setClock(serverTime));
+    this.server = new Server(http, this.clock, () => this.saveClock());
     this.workspace = new Workspace(this.disk, newKey, member, (snapshot) => this.server.closed || onChange?.(snapshot));
     this.editor = new Editor(this.workspace, this.clock, newId, newKey);
     this.exchange = new Exchange(this.workspace, this.server, this.clock, newKey);
@@ -162,8 +162,7 @@ export class Device {
     return result;
   }
 
-  private setClock(serverTime: unknown): void {
-    this.clock.learn(serverTime);
+  private saveClock(): void {
     if (Math.abs(this.clock.offsetMs - this.savedOffsetMs) < CLOCK_DRIFT_MS) return;
     this.savedOffsetMs = this.clock.offsetMs;
     void this.disk.write([[CLOCK_ROW, String(this.savedOffsetMs)]]);

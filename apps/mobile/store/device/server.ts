@@ -8,6 +8,7 @@ import {
 } from '@footprint/core/contract/sync';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import * as z from 'zod/mini';
+import type { ServerClock } from '../../lib/clock';
 import { RequestError } from '../../lib/requestError';
 import type { LocalEdit } from './records';
 
@@ -18,7 +19,8 @@ export class Server {
 
   constructor(
     private readonly http: AxiosInstance,
-    private readonly onServerTime: (serverTime: unknown) => void,
+    private readonly clock: ServerClock,
+    private readonly onClockSet: () => void,
   ) {}
 
   list(): Promise<Assessment[]> {
@@ -52,10 +54,12 @@ export class Server {
 
   private async call<T>(schema: z.ZodMiniType<T>, request: AxiosRequestConfig): Promise<T> {
     this.assertOpen();
+    const askedAtMs = this.clock.deviceMs();
     const { data, headers } = await this.http.request(request).finally(() => this.assertOpen());
     const reply = schema.safeParse(data);
     if (!reply.success) throw new RequestError('server_error');
-    this.onServerTime(headers[SERVER_TIME_HEADER]);
+    this.clock.learn(headers[SERVER_TIME_HEADER], askedAtMs);
+    this.onClockSet();
     return reply.data;
   }
 

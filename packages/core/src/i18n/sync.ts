@@ -1,5 +1,12 @@
 import { defineTexts } from './text';
 
+export const saveStateTexts = defineTexts({
+  saving: { en: 'Saving', th: 'กำลังบันทึก' },
+  onDevice: { en: 'Saved on this device', th: 'บันทึกในเครื่องแล้ว' },
+  synced: { en: 'Saved', th: 'บันทึกแล้ว' },
+  failed: { en: 'Not saved', th: 'บันทึกไม่สำเร็จ' },
+});
+
 export const syncTexts = defineTexts({
   offline: { en: 'Offline – changes will sync', th: 'ออฟไลน์ – การแก้ไขจะซิงก์เมื่อเชื่อมต่อได้' },
   waiting: { en: { one: '1 waiting', other: '%{count} waiting' }, th: 'รอส่ง %{count}' },
