@@ -2,7 +2,7 @@ import { LIMITS } from '@footprint/core/contract/limits';
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 import type { PDFDocumentProxy, PDFPageProxy } from 'pdfjs-dist';
-import { rowsOf, type Row } from './extraction/rows';
+import { CERTAIN, rowsOf, type Row } from './extraction/rows';
 
 const PDFJS = dirname(createRequire(import.meta.url).resolve('pdfjs-dist/package.json'));
 
@@ -32,7 +32,7 @@ export const textLayerOf = async (page: PDFPageProxy): Promise<Row[]> => {
     items.flatMap((item) => {
       if (!('str' in item) || item.str.trim() === '') return [];
       const [left, middle] = viewport.convertToViewportPoint(item.transform[4], item.transform[5]) as [number, number];
-      return [{ text: item.str, left, right: left + item.width, middle, height: item.height, confidence: 100 }];
+      return [{ text: item.str, left, right: left + item.width, middle, height: item.height, confidence: CERTAIN }];
     }),
   );
 };

@@ -1,6 +1,7 @@
 import { Exact } from '@footprint/core/calculation/decimal';
 import type { Figure } from './figures';
-import type { Role } from './vocabulary';
+import { CERTAIN } from './rows';
+import type { BillKind, Role } from './vocabulary';
 
 const ROWS_APART = 6;
 const MOST_NEIGHBOURS = 30;
@@ -14,12 +15,17 @@ const neighbours = (figure: Figure, figures: Figure[], roles: (Role | null)[]): 
 };
 
 /** The figure as read, then as it would be had a comma been taken for a point, or a point for a comma. */
-const readingsOf = ({ text, amount }: Figure): Exact[] => {
+const readingsOf = ({ text, amount, confidence }: Figure): Exact[] => {
+  if (confidence === CERTAIN) return [amount];
   if (/^[1-9]\d{0,2}\.\d{3}$/.test(text)) return [amount, amount.times(1000)];
   return /^\d{1,3},\d{3}$/.test(text) ? [amount, amount.dividedBy(1000)] : [amount];
 };
 
-export type MeterProof = { amount: Exact; multiplier: Exact };
+/** A pump prints thousandths and a utility thousands, so the other mark may be a thousandfold misreading. */
+export const hasSuspectMark = (figure: Figure, kind: BillKind): boolean =>
+  readingsOf(figure).length > 1 && figure.text.includes(kind === 'fuel' ? ',' : '.');
+
+type MeterProof = { amount: Exact; multiplier: Exact };
 
 /** Finds two meter readings whose difference, times a multiplier on the bill or in `implied`, is this figure. */
 export const meterProof = (figure: Figure, figures: Figure[], implied: string[]): MeterProof | null => {
@@ -47,11 +53,10 @@ export const meterProof = (figure: Figure, figures: Figure[], implied: string[])
       ]),
   );
   const known = new Set(differences.map((difference) => difference.toFixed()));
-  for (const amount of readingsOf(figure).filter((other) => other.greaterThanOrEqualTo(figure.amount))) {
-    const multiplier = multipliers.find((candidate) => known.has(amount.dividedBy(candidate).toFixed()));
-    if (multiplier) return { amount, multiplier };
-  }
-  return null;
+  // Utilities bill thousands far more often than thousandths.
+  const amount = Exact.max(...readingsOf(figure));
+  const multiplier = multipliers.find((candidate) => known.has(amount.dividedBy(candidate).toFixed()));
+  return multiplier ? { amount, multiplier } : null;
 };
 
 /** Faded print loses its decimal point: 4500 for 45.00. */

@@ -40,6 +40,18 @@ describe('electricity', () => {
     ['Thai as recognition spells it', ['ใบ แจ ้งค่า ไฟฟ้า', 'จ ํานวน หน่ว ย  1,250'], '1250 kWh'],
     ['label and value', ['Account no. 4471023', 'Energy used: 1,250 kWh', 'Amount due: 5,831.50 THB'], '1250 kWh'],
     ['a sentence', ['Electricity', 'You used 1,250 kWh in 31 days, an average of 40.3 kWh per day'], '1250 kWh'],
+    [
+      'steps that add up to it',
+      [
+        'Electricity',
+        'Block|kWh|Rate|Amount',
+        'First 150|150|3.2484|487.26',
+        'Next 250|250|4.2218|1,055.45',
+        'Over 400|850|4.4217|3,758.45',
+        'Total|1,250||5,301.16',
+      ],
+      '1250 kWh',
+    ],
     ['megawatt-hours', ['Electricity supplied  1.5 MWh'], '1.5 MWh'],
     ['a charge line', ['ค่าไฟฟ้า 1,250 หน่วย x 4.50  5,625.00'], '1250 kWh'],
     ['steps beside the total', ['ค่าไฟฟ้า', 'หน่วยที่ใช้  520', '150 หน่วยแรก  487.26', '250 หน่วยต่อไป  1,055.45'], '520 kWh'],
@@ -65,6 +77,11 @@ describe('electricity', () => {
     ['a figure that its readings contradict', [...CITY_HEADING, '15/01/68|48640|40210|8,480|']],
     ['two figures that disagree', ['Energy used  1,250 kWh', 'Consumption  1,260 kWh']],
     ['two meters with no total', ['Electricity', 'Meter|Previous|Present|Units', 'A|1000|1400|400', 'B|5200|5450|250']],
+    ['a point that may be a comma', ['Energy used  1.250 kWh']],
+    [
+      'a difference that is still to be multiplied',
+      ['ค่าไฟฟ้า', 'เลขอ่านครั้งหลัง  1312', 'เลขอ่านครั้งก่อน  1250', 'หน่วยที่อ่านได้  62', 'ตัวคูณ  40'],
+    ],
     ['a credit', ['Energy used  -120 kWh']],
     ['nothing', []],
   ])('leaves the quantity blank for %s', (_name, lines) => {
@@ -110,6 +127,7 @@ describe('water', () => {
     ['cubic metres', [...readings, 'จำนวนน้ำใช้  25 ลบ.ม.'], '25 m3'],
     ['units', [...readings, 'จำนวนน้ำใช้  25 หน่วย'], '25 m3'],
     ['litres', [...readings, 'จำนวนน้ำใช้ (ลิตร)  25,000'], '25000 L'],
+    ['litres whose comma was read as a point', [...readings, 'จำนวนน้ำใช้  25.000 ลิตร'], '25000 L'],
     ['litres that only the meter reveals', [...readings, 'จำนวนน้ำใช้  25,000'], '25000 L'],
     ['a round thousand with no unit', ['การประปา', 'จำนวนน้ำใช้  25,000'], '25000 null'],
     ['English', ['Water consumption  84 m3', 'Same month last year  91 m3'], '84 m3'],
@@ -139,6 +157,11 @@ describe('fuel', () => {
     ['a lost decimal point', ['DIESEL', 'Price/L  30.00', 'Litres  4500', 'Amount  1,350.00'], '45 L'],
     ['ลิตร read as "ans"', ['ดีเซล', '45.00 ans  30.00  1,350.00'], '45 L'],
     ['shop goods beside the fuel', [heading, 'แก๊สโซฮอล์ 95|35.05|28.53|1,000.00', 'กาแฟ|45.00|2|90.00'], '28.53 L'],
+    [
+      'two fills and their total',
+      [heading, 'ดีเซล|30.00|30.00|900.00', 'ดีเซล|30.00|30.00|900.00', 'รวม||60.00|1,800.00'],
+      '60 L',
+    ],
     ['gas sold by weight', ['NGV', 'ปริมาณ  12.50 กก.', 'ราคา  18.00', 'จำนวนเงิน  225.00'], '12.5 kg'],
   ])('reads %s', (_name, lines, expected) => {
     expect(used(lines)).toBe(expected);
@@ -147,6 +170,7 @@ describe('fuel', () => {
   it.each([
     ['litres × price is not the amount', ['DIESEL', 'Price/L  30.00', 'Litres  46.00', 'Amount  1,350.00']],
     ['there are two fuels', [heading, 'แก๊สโซฮอล์ 95|35.05|28.53|1,000.00', 'ดีเซล|30.00|45.00|1,350.00']],
+    ['two equal fills have no total', [heading, 'ดีเซล|30.00|45.00|1,350.00', 'ดีเซล|30.00|45.00|1,350.00']],
     ['only the baht is printed', ['ดีเซล B7', 'ราคา 29.94 บาท/ลิตร', 'รวมเป็นเงิน  1,000.00']],
   ])('leaves the quantity blank when %s', (_name, lines) => {
     expect(used(lines)).toBeNull();

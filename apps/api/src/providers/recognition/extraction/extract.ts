@@ -6,7 +6,7 @@ import { datesIn } from './dates';
 import { figuresOf, type Figure } from './figures';
 import { quantityIn, type Claim } from './quantity';
 import { textOf, type Row } from './rows';
-import { valuesIn } from './values';
+import { tidy, valuesIn } from './values';
 import { isLiquidFuel, KINDS, unitWithin, type BillKind } from './vocabulary';
 
 const MOST_ROWS = 200;
@@ -44,7 +44,7 @@ const unitOf = (
 export const extract = (page: Row[], expected: BillKind | null, today: IsoDate): Scan => {
   const rows = page.slice(0, MOST_ROWS);
   const text = textOf(rows).slice(0, MOST_CHARACTERS);
-  const lines = text.split('\n');
+  const lines = text.split('\n').map(tidy);
   const kind = kindOf(lines, expected);
   const values = valuesIn(rows);
   const figures = figuresOf(values, kind);

@@ -22,6 +22,8 @@ export type Figure = Pick<Value, 'text' | 'row' | 'confidence' | 'inHistory'> & 
   unit: PrintedUnit | null;
   band: Band | null;
   tier: boolean;
+  /** Its unit follows it, so no heading had to be guessed. */
+  explicit: boolean;
   /** A count of something else on the invoice, such as rent or bottled water. */
   unrelated: boolean;
 };
@@ -36,6 +38,7 @@ const roleOf = ({ label, suffix, stub, heading, inSeries }: Value): Role | null 
     // "ค่าไฟฟ้า 1,250 หน่วย" is a quantity, and "เลขอ่านครั้งก่อน 1,250 หน่วย" is not.
     return !inSeries && own && NEVER_USAGE.includes(own) ? own : 'usage';
   }
+  if (suffix === '@') return 'usage';
   if (/^(บาท|baht|thb|฿|kw\b|kvar|กว|กิโลวัตต์)/i.test(suffix)) return firstMatch(ROLES, suffix);
   if (/^(วัน|days?|km|กม)/i.test(suffix) && !/^วันที่/.test(suffix)) return 'other';
   return line === 'demand' || (line === 'earlier' && named === 'usage') ? line : named;
@@ -62,15 +65,17 @@ const withGroupNames = (values: Value[]): Value[] => {
 
 export const figuresOf = (values: Value[], kind: BillKind): Figure[] =>
   withGroupNames(values.filter(({ form }) => form === 'number')).flatMap((value) => {
-    const reading = readNumber(value.text);
+    // In 66.000.00, the first point can only be a misread comma.
+    const reading = readNumber(value.text.replace(/[.,](?=\d{3}[.,]\d)/g, ','));
     if (reading.kind !== 'value') return [];
     const { text, row, confidence, inHistory, label, suffix, stub, heading } = value;
     const role = isOtherUtility(value, kind) ? 'other' : roleOf(value);
     const unit = unitStarting(suffix) ?? unitWithin(label) ?? unitWithin(heading) ?? unitWithin(stub);
     const band = firstMatch(BANDS, label) ?? firstMatch(BANDS, stub) ?? firstMatch(BANDS, heading);
     const tier = isTier(`${stub} ${suffix}`);
-    const related = band || unitStarting(suffix) || KINDS[kind](stub) || ROLES.usage(stub) || stub.length < 3;
+    const explicit = unitStarting(suffix) !== null;
+    const related = band || explicit || KINDS[kind](stub) || ROLES.usage(stub) || stub.length < 3;
     const amount = new Exact(reading.value);
     const unrelated = !related && amount.isInteger() && amount.lessThan(10);
-    return [{ text, row, confidence, inHistory, amount, role, unit, band, tier, unrelated }];
+    return [{ text, row, confidence, inHistory, amount, role, unit, band, tier, explicit, unrelated }];
   });

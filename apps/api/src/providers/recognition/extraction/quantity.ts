@@ -1,5 +1,5 @@
 import { sum, type Exact } from '@footprint/core/calculation/decimal';
-import { isCheckable, meterProof, priceProof } from './arithmetic';
+import { hasSuspectMark, isCheckable, meterProof, priceProof } from './arithmetic';
 import type { Figure } from './figures';
 import type { BillKind } from './vocabulary';
 
@@ -9,12 +9,17 @@ export type Claim = { amount: Exact; figure: Figure; proof: 'meter' | 'meter_in_
 /** Below this confidence, a figure that nothing confirms is left for the user to type. */
 const SURE = 85;
 
+const impliedMultipliers = (figures: Figure[], kind: BillKind): string[] => {
+  // A water meter counts cubic metres even where the bill prints litres.
+  if (kind === 'water') return ['1', '1000'];
+  return figures.some(({ role, amount }) => role === 'multiplier' && amount.greaterThan(1)) ? [] : ['1'];
+};
+
 const claimOf = (figure: Figure, figures: Figure[], kind: BillKind): Claim | null => {
   const labelled = figure.role === 'usage';
-  if (figure.tier || (!labelled && figure.role !== null)) return null;
-  if (kind !== 'fuel') {
-    // A water meter counts cubic metres even where the bill prints litres.
-    const metered = meterProof(figure, figures, kind === 'water' ? ['1', '1000'] : ['1']);
+  if (!labelled && figure.role !== null) return null;
+  if (kind !== 'fuel' && !figure.tier) {
+    const metered = meterProof(figure, figures, impliedMultipliers(figures, kind));
     const inLitres = kind === 'water' && metered?.multiplier.equals(1000);
     // Without its label, a figure with satang is more likely a subtotal, VAT and total than three meter figures.
     if (metered && (labelled || figure.band || metered.amount.isInteger())) {
@@ -24,7 +29,9 @@ const claimOf = (figure: Figure, figures: Figure[], kind: BillKind): Claim | nul
   if ((!labelled && !figure.band) || figure.unrelated) return null;
   const priced = priceProof(figure, figures);
   if (priced && (labelled || priced.greaterThan(10))) return { figure, amount: priced, proof: 'price' };
-  return labelled && !figure.inHistory ? { figure, amount: figure.amount, proof: null } : null;
+  return labelled && !figure.inHistory && !figure.tier && !hasSuspectMark(figure, kind)
+    ? { figure, amount: figure.amount, proof: null }
+    : null;
 };
 
 const distinct = (claims: Claim[]): Claim[] =>
@@ -65,7 +72,9 @@ const acrossBands = (claims: Claim[], figures: Figure[]): Claim | null => {
   const bands = [...new Set(figures.flatMap(({ band }) => band ?? []))];
   const inBand = bands.map((band) => claims.filter(({ figure }) => figure.band === band));
   const confirmed = totalOf(
-    inBand.flatMap((group) => best(group, figures) ?? only(group) ?? []),
+    inBand.flatMap(
+      (group) => best(group, figures) ?? only(group) ?? only(group.filter(({ figure }) => figure.explicit)) ?? [],
+    ),
     figures,
   );
   if (confirmed) return confirmed;
@@ -82,13 +91,22 @@ const acrossBands = (claims: Claim[], figures: Figure[]): Claim | null => {
   return first && complete ? { ...first, amount: sum(parts.map(({ amount }) => amount)) } : null;
 };
 
+/** The total of several meters, tariff steps or fills. The total may be confirmed too, and so be among them. */
+const acrossParts = (claims: Claim[], figures: Figure[]): Claim | null => {
+  const proven = claims.filter(({ proof }) => proof).sort((a, b) => b.amount.comparedTo(a.amount));
+  const parts = proven.filter(({ proof }) => proof === proven[0]?.proof);
+  const totals = figures.filter(
+    ({ role, inHistory, tier }) => (role === 'usage' || role === null) && !inHistory && !tier,
+  );
+  const total = totalOf(parts.slice(1), totals) ?? totalOf(parts, totals) ?? totalOf(distinct(parts), totals);
+  return total && !claims.some(({ amount, figure }) => figure.unit && amount.greaterThan(total.amount)) ? total : null;
+};
+
 /** What was used, or null where the bill does not make that certain. */
 export const quantityIn = (figures: Figure[], kind: BillKind): Claim | null => {
   const claims = figures.flatMap((figure) => claimOf(figure, figures, kind) ?? []);
-  if (kind === 'electricity' && claims.some(({ figure }) => figure.band)) return acrossBands(claims, figures);
-  // Several meters, or several fills on one invoice.
-  const proven = claims.filter(({ proof }) => proof);
-  const parts = proven.filter(({ proof }) => proof === proven[0]?.proof);
-  const labelled = figures.filter(({ role, inHistory }) => (role === 'usage' || role === null) && !inHistory);
-  return totalOf(distinct(parts), labelled) ?? best(claims, figures);
+  const whole = claims.filter(({ figure }) => !figure.tier);
+  if (kind === 'electricity' && whole.some(({ figure }) => figure.band)) return acrossBands(whole, figures);
+  const fills = new Set(claims.flatMap(({ figure, proof }) => (kind === 'fuel' && proof ? figure.row : [])));
+  return acrossParts(claims, figures) ?? (fills.size > 1 ? null : best(whole, figures));
 };

@@ -1,6 +1,9 @@
 /** A run of text and where it lies, in any unit of length. `confidence` is from 0 to 100. */
 export type Word = { text: string; left: number; right: number; middle: number; height: number; confidence: number };
 
+/** The confidence of a PDF's own text, which recognition never reaches. */
+export const CERTAIN = 100;
+
 /** Words with no wide gap between them: a label, a value or a whole sentence. */
 export type Cell = { text: string; left: number; right: number; confidence: number };
 export type Row = Cell[];
@@ -12,7 +15,7 @@ export const cellsOf = (words: Word[]): Row => {
   for (const { text, left, right, confidence } of words) {
     const last = cells.at(-1);
     // Only a doubt about digits matters: labels are matched loosely.
-    const sureness = /\d/.test(text) ? confidence : 100;
+    const sureness = /\d/.test(text) ? confidence : CERTAIN;
     if (!last || left - last.right > 1.1 * height) {
       cells.push({ text: text.trim(), left, right, confidence: sureness });
     } else {

@@ -57,7 +57,7 @@ type Found = { form: Value['form']; text: string; start: number; end: number };
 type ReadCell = Cell & { found: Found[] };
 
 /** Mends what recognition does to Thai: stray spaces, marks after a full stop, and ำ in two parts. */
-const tidy = (text: string): string =>
+export const tidy = (text: string): string =>
   plainCharacters(text.replace(/[|[\]_]/g, ' '))
     .replace(/(?<=[ก-๛] ?[./]?) (?=[./]|[ก-๛])/g, '')
     .replace(/(?<=\.)\p{M}+|(?<=[ \d][กมพสตธ])ุ(?=[คพย]\.)/gu, '')

@@ -17,7 +17,7 @@ export const KINDS: Record<BillKind, Matcher> = {
 export const ROLES = {
   other: phrases(
     'เฉลี่ย ปีก่อน ปีที่แล้ว ประวัติ ย้อนหลัง สะสม คะแนน แต้ม บัญชี เลขที่ รหัส หมายเลข ทะเบียน เลขไมล์ หัวจ่าย โทร ขนาด ประเภท น้ำมันเครื่อง หล่อลื่น',
-    /average|daily|per day|last year|history|to date|points|account|\bno\b|number(?! of)|\bid\b|\bref\b|odo|mileage|pump|nozzle|\btel\b|\bdays\b|tariff|size|engine oil|lubric|จำนวนวัน/i,
+    /average|daily|per day|last year|history|to date|points|account|\bno\b(?!\.? of)|number(?! of)|\bid\b|\bref\b|odo|mileage|pump|nozzle|\btel\b|\bdays\b|tariff|size|engine oil|lubric|จำนวนวัน/i,
   ),
   demand: phrases('พลังไฟฟ้าสูงสุด ความต้องการ กิโลวาร์', /demand|\bkw\b|kvar|กิโลวัตต์(?! ?-?(ชั่ว|ชม))|กว\./i),
   multiplier: phrases('ตัวคูณ', /multipl|\bct\b|meter (constant|factor)/i),
