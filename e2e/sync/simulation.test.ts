@@ -7,6 +7,9 @@ import { markOf, Simulation, type Made } from './simulation';
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEEDS = Number(process.env.SEEDS ?? 200);
 
+// The server's minutely chores would complain of every minute that the story skips.
+vi.mock('node-cron', () => ({ schedule: () => ({ destroy() {} }) }));
+
 let api, people;
 
 beforeAll(async () => {
@@ -24,8 +27,10 @@ const stateOf = ({ assessment, entries, answers, decisions }) => {
   return { title, status, revision, totalKg, ...byId([...entries, ...answers, ...decisions]) };
 };
 
-const noticeOf = ({ phone, target, mark }: Made) =>
-  phone.snapshot.notKept.find(({ edit }) => edit.id === target && markOf(edit.body) === mark)?.notKept;
+const noticeOf = ({ phone, target, mark, deviceMs }: Made) =>
+  phone.snapshot.notKept.find(
+    ({ edit, madeAtMs }) => madeAtMs === deviceMs && edit.id === target && markOf(edit.body) === mark,
+  )?.notKept;
 
 const check = async (story: Simulation, phones: Phone[], tally: Record<string, number>) => {
   const detail = await people[0].ok('GET', `/assessments/${story.id}`);

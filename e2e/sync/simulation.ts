@@ -13,7 +13,7 @@ const randomFrom = (seed: number) => {
 };
 
 /** An edit as its author made it. `mark` is what it wrote, and no other edit but a deletion writes the same. */
-export type Made = { phone: Phone; target: string; mark: string; atMs: number };
+export type Made = { phone: Phone; target: string; mark: string; atMs: number; deviceMs: number };
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- any kind of record or edit body
 export const markOf = (record: any): string => record?.quantity ?? record?.reason ?? record?.title ?? 'deleted';
@@ -85,7 +85,8 @@ export class Simulation {
     const { entries, final } = phone.inventory(id);
     if (final) return;
     const mark = String(this.made.length + 1);
-    const note = (target: string, wrote = mark) => this.made.push({ phone, target, mark: wrote, atMs: Date.now() });
+    const note = (target: string, wrote = mark) =>
+      this.made.push({ phone, target, mark: wrote, atMs: Date.now(), deviceMs: Date.now() + phone.skewMs });
     const entryId = entries.length > 0 ? this.pick(entries).id : undefined;
     const roll = this.random(10);
     if (roll === 0 || !entryId) return note(phone.editor.addEntries(id, [kwh(mark)])[0]!);
