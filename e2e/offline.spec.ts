@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { electricity, finalize, newDraft, newMember } from '../apps/api/test/client';
+import { electricity, finalize, newDraft, newMember, PASSWORD } from '../apps/api/test/client';
 import { expect, openAs, test } from './support/fixtures';
 import { expectAccessible, screenshot } from './support/screens';
 
@@ -89,4 +89,20 @@ test('a slow call shows a spinner, and an unknown assessment says so', async ({ 
   answer();
   await expect(page.getByRole('heading', { name: 'Assessment not found' })).toBeVisible();
   await expect(spinner).toHaveCount(0);
+});
+
+test('an edit that meets an ended sign-in is sent once the same user signs in again', async ({ page, owner }) => {
+  const { id, path } = await newDraft(owner, [electricity('1000')]);
+  const member = await newMember(owner);
+  await openAs(page, member, `/assessment/${id}/entries`);
+  await expect(quantity(page)).toHaveValue('1000');
+  await page.context().setOffline(true);
+  await quantity(page).fill('3000');
+  await member.ok('POST', '/auth/logout');
+  await page.context().setOffline(false);
+
+  await expect(page.getByRole('textbox', { name: /mail/i })).toHaveValue(member.email);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect.poll(async () => (await owner.ok('GET', path)).totalKg).toBe('1500');
 });

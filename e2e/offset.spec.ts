@@ -78,7 +78,7 @@ test('a Partial order in Thai resumes after a reload and gets no declaration', a
   await button(page, 'บัตรที่ชำระผ่าน').click();
   await page.getByLabel('หมายเลขบัตร').fill('5555 5555 5555 4444');
   await button(page, 'ชำระ 1,000.00 บาท').click();
-  await expect(page.getByText('ใช้ได้เฉพาะบัตรทดสอบ')).toBeVisible();
+  await expect(page.getByText('ใช้ได้เฉพาะบัตรทดสอบ')).toBeInViewport();
   await screenshot(page, 'payment-th');
   await button(page, 'บัตรที่ชำระผ่าน').click();
   await button(page, 'ชำระ 1,000.00 บาท').click();

@@ -2,8 +2,9 @@ import type { OffsetOrder } from '@footprint/core/contract/offsets';
 import { formatBaht, formatCredits } from '@footprint/core/contract/pricing';
 import { offsetTexts } from '@footprint/core/i18n/offset';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -34,6 +35,13 @@ export const PaymentScreen = ({ order, testPayments, steps }: Props): ReactEleme
   const amount = formatBaht(order.amountThb, t);
   const price = t(offsetTexts.priceEach, { price: formatBaht(order.priceThbPerTonne, t) });
 
+  // On a small phone the fields' errors would be below the fold.
+  const scroll = useRef<ScrollView>(null);
+  const refusedTry = Object.keys(formState.errors).length > 0 ? formState.submitCount : 0;
+  useEffect(() => {
+    if (refusedTry > 0) scroll.current?.scrollToEnd();
+  }, [refusedTry]);
+
   const fillIn = (number: string): void =>
     reset({
       number: number.replace(/\d{4}(?=\d)/g, '$& '),
@@ -60,7 +68,12 @@ export const PaymentScreen = ({ order, testPayments, steps }: Props): ReactEleme
     </>
   );
   return (
-    <Screen title={t(offsetTexts.payment)} onBack={() => leaveToReview(order.assessmentId)} footer={footer}>
+    <Screen
+      title={t(offsetTexts.payment)}
+      onBack={() => leaveToReview(order.assessmentId)}
+      footer={footer}
+      scrollRef={scroll}
+    >
       <Panel variant="hero" gap="xs">
         <Txt variant="caption" tone="muted">
           {t(offsetTexts[order.type])}
