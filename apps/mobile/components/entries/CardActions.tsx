@@ -5,6 +5,7 @@ import { isMetered } from '@footprint/core/guidance/coverage';
 import { entryTexts } from '@footprint/core/i18n/stepEntry';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ScanButton } from '@/components/documents/ScanButton';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import { Row } from '@/components/ui/Row';
@@ -36,6 +37,7 @@ export const CardActions = memo(({ at, source, category, plain, byMonth, open }:
           {(isMetered(source) || !plain) && (
             <Button grow variant="secondary" icon="add" label={t(entryTexts.addBill)} onPress={opener(bill.id)} />
           )}
+          <ScanButton assessmentId={at.assessmentId} cardKey={at.cardKey} />
           <Button grow variant="secondary" icon="more" label={t(entryTexts.more)} onPress={opener('more')} />
         </Row>
       )}

@@ -1,13 +1,13 @@
-import { isEmpty, type Card } from '@footprint/core/calculation/card';
 import { localDate } from '@footprint/core/calculation/dates';
 import { formatDate } from '@footprint/core/calculation/dateText';
 import { formatTonnes } from '@footprint/core/calculation/format';
 import type { Entry } from '@footprint/core/contract/entries';
-import { hasContent, lastEdited } from '@footprint/core/guidance/cardEntries';
+import { hasFigure, hasContent, lastEdited } from '@footprint/core/guidance/cardEntries';
 import { entryTexts } from '@footprint/core/i18n/stepEntry';
 import { categoryTexts, scopeTexts, terms } from '@footprint/core/i18n/terms';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SaveMark } from '@/components/sync/SaveMark';
 import { Column } from '@/components/ui/Column';
 import { IconChip } from '@/components/ui/IconChip';
 import { Row } from '@/components/ui/Row';
@@ -15,10 +15,11 @@ import { iconForSource } from '@/components/ui/sourceIcons';
 import { Txt } from '@/components/ui/Txt';
 import { useLocale, useTranslate } from '@/store/language';
 import { useSession } from '@/store/session';
+import type { CardView } from './cardView';
 
-type Props = { card: Card; entries: readonly Entry[] };
+type Props = { view: CardView };
 
-export const CardHeader = ({ card, entries }: Props): ReactElement => {
+export const CardHeader = ({ view: { at, card, entries, frame } }: Props): ReactElement => {
   const t = useTranslate();
   const locale = useLocale();
   const userId = useSession(({ user }) => user?.id);
@@ -49,15 +50,18 @@ export const CardHeader = ({ card, entries }: Props): ReactElement => {
           <Txt variant="strong" role="heading" aria-level={2} style={styles.name}>
             {t(source.name)}
           </Txt>
-          {source.countsTowards !== 'memo' && !isEmpty(card) && (
-            <Txt variant="heading" tone={counted ? 'plain' : 'muted'} testID="card-tonnes">
+          {source.countsTowards !== 'memo' && hasFigure(card) && (
+            <Txt variant="heading" tone={counted ? 'plain' : 'muted'} testID="tonnes">
               {`${formatTonnes(card.kg)} ${t(terms.tonnes)}`}
             </Txt>
           )}
         </Row>
-        <Txt variant="caption" tone="muted">
-          {facts.filter(Boolean).join(' · ')}
-        </Txt>
+        <Row gap="xs">
+          <Txt variant="caption" tone="muted" grow>
+            {facts.filter(Boolean).join(' · ')}
+          </Txt>
+          {last && !frame.locked && <SaveMark assessmentId={at.assessmentId} entryIds={card.entryIds} />}
+        </Row>
       </Column>
     </Row>
   );

@@ -1,4 +1,5 @@
 import { followsOthers } from '@footprint/core/calculation/card';
+import { formatCitation } from '@footprint/core/calculation/workingText';
 import { bill } from '@footprint/core/guidance/calculators/bills';
 import { calculatorsFor } from '@footprint/core/guidance/calculators/calculators';
 import { hasContent, isPlain, takesOwnFactor } from '@footprint/core/guidance/cardEntries';
@@ -60,6 +61,11 @@ export const CardMenu = ({ view, waysOnly, open, onDone }: Props): ReactElement 
             <ListRow icon="edit" label={t(ownFactorTexts.title)} onPress={() => setChosen({ tool: 'own_factor' })} />
           )}
           <ListRow icon="delete" tone="danger" label={t(entryTexts.removeSource)} trailing={false} onPress={remove} />
+          {!!source.citation.publisher && (
+            <Txt variant="caption" tone="muted">
+              {t(entryTexts.factorFrom, { citation: formatCitation(null, source, t) })}
+            </Txt>
+          )}
         </>
       )}
       {chosen && <CardTool view={view} {...chosen} onClose={() => setChosen(null)} onDone={onDone} />}

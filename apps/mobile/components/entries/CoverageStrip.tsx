@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   month: { flex: 1 },
   bar: { borderRadius: 6 },
   billed: {},
-  estimated: { backgroundColor: colors.warningEdge },
+  estimated: { ...dashed, opacity: 0.55 },
   partial: { ...dashed, backgroundColor: colors.track },
   missing: { ...dashed, backgroundColor: 'transparent' },
   letter: { fontSize: 10, lineHeight: 20, marginHorizontal: -4, maxWidth: 60 },

@@ -63,7 +63,7 @@ export const EntryFooter = ({
       if (replaced.length > 0) removeEntries(target, source, replaced);
     });
     if (!saved) return;
-    if (moved) notify(t(billTexts.goesTo, { name: t(source.name) }));
+    if (moved) notify(t(billTexts.wentTo, { name: t(source.name) }));
     onSaved();
   };
 

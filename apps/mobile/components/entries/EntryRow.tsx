@@ -8,16 +8,16 @@ import { entryTexts } from '@footprint/core/i18n/stepEntry';
 import { terms } from '@footprint/core/i18n/terms';
 import { unitTexts } from '@footprint/core/i18n/units';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { EntryDocuments } from '@/components/documents/EntryDocuments';
 import { Badge } from '@/components/ui/Badge';
 import { Column } from '@/components/ui/Column';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
-import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { useLocale, useTranslate } from '@/store/language';
-import { colors, space } from '@/theme';
 import type { Frame } from './cardView';
+import { OpensEntry } from './OpensEntry';
 import { quantityOf, daysOf } from './wording';
 
 type Props = { entry: Entry; source: Source; frame: Frame; onOpen: (entryId: string) => void };
@@ -27,44 +27,33 @@ export const EntryRow = memo(({ entry, source, frame, onOpen }: Props): ReactEle
   const locale = useLocale();
   const line = source.countsTowards === 'memo' ? null : calculateLine(entry, source);
   const remarks = [describeWorking(entry, locale), entry.ownFactor && t(terms.ownFactor, entry.ownFactor), entry.note];
-  const content = (
-    <Column grow>
-      <Row spread wrap style={styles.line}>
-        <Row gap="xs" wrap style={styles.quantity}>
-          <Txt variant="strong">{quantityOf(entry, t)}</Txt>
-          {entry.working?.estimated && <Badge tone="warning" label={t(terms.estimated)} />}
-          {isStranded(entry, frame) && <Badge tone="danger" label={t(entryTexts.stranded)} />}
-          {entry.documentIds.length > 0 && <Icon name="attach" tone="muted" size={16} />}
+  return (
+    <OpensEntry ruled locked={frame.locked} onPress={() => onOpen(entry.id)}>
+      <Column grow>
+        <Row spread wrap style={styles.line}>
+          <Row gap="xs" wrap style={styles.quantity}>
+            <Txt variant="strong">{quantityOf(entry, t)}</Txt>
+            {entry.working?.estimated && <Badge tone="warning" label={t(terms.estimated)} />}
+            {isStranded(entry, frame) && <Badge tone="danger" label={t(entryTexts.stranded)} />}
+            {entry.documentIds.length > 0 && <Icon name="attach" tone="muted" size={16} />}
+          </Row>
+          {line && <Txt variant="caption">{`${formatKg(line.kg)} ${t(unitTexts['kg-CO2e'].symbol)}`}</Txt>}
         </Row>
-        {line && <Txt variant="caption">{`${formatKg(line.kg)} ${t(unitTexts['kg-CO2e'].symbol)}`}</Txt>}
-      </Row>
-      <Txt variant="caption">{[entry.site, daysOf(entry, locale)].filter(Boolean).join(' · ')}</Txt>
-      {remarks.filter(Boolean).map((remark, index) => (
-        <Txt key={index} variant="caption" tone="muted">
-          {remark}
-        </Txt>
-      ))}
-    </Column>
-  );
-  return frame.locked ? (
-    <View style={styles.row}>{content}</View>
-  ) : (
-    <Tappable style={styles.row} onPress={() => onOpen(entry.id)}>
-      {content}
-      <Icon name="next" tone="muted" />
-    </Tappable>
+        <Txt variant="caption">{[entry.site, daysOf(entry, locale)].filter(Boolean).join(' · ')}</Txt>
+        {remarks.filter(Boolean).map((remark, index) => (
+          <Txt key={index} variant="caption" tone="muted">
+            {remark}
+          </Txt>
+        ))}
+        {frame.locked && entry.documentIds.length > 0 && (
+          <EntryDocuments assessmentId={entry.assessmentId} entryId={entry.id} />
+        )}
+      </Column>
+    </OpensEntry>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-    borderColor: colors.hairline,
-  },
   line: { rowGap: 0 },
   quantity: { flexShrink: 1 },
 });

@@ -8,6 +8,7 @@ import { problemTexts } from '@footprint/core/i18n/errors';
 import { billTexts, entryTexts } from '@footprint/core/i18n/stepEntry';
 import { terms } from '@footprint/core/i18n/terms';
 import { useState, type ReactElement } from 'react';
+import { EntryDocuments } from '@/components/documents/EntryDocuments';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
 import { IconChip } from '@/components/ui/IconChip';
@@ -101,6 +102,7 @@ export const EntrySheet = ({ view, onClose, onSaved, ...start }: Props): ReactEl
         <TextLink icon="edit" label={t(billTexts.typeInstead)} onPress={form.typeInstead} />
       )}
       <DetailFields view={view} form={form} />
+      {entry && <EntryDocuments assessmentId={at.assessmentId} entryId={entry.id} />}
       {entry && (
         <Button variant="danger" icon="delete" label={t(billTexts.removeEntry)} onPress={() => remove(entry)} />
       )}

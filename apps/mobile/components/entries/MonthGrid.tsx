@@ -18,7 +18,7 @@ export const MonthGrid = ({ view, open, onDone }: Props): ReactElement => {
   // One string, so that typing a month does not redraw the picker.
   const known = sites.flatMap((each) => each.site ?? []).join('\n');
   return (
-    <Column gap="md">
+    <Column gap="sm">
       <SitePicker known={known} value={site} onChange={setSite} />
       <SiteMonths key={siteKey(site)} view={view} site={site} open={open} onDone={onDone} />
     </Column>

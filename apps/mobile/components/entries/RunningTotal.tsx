@@ -1,5 +1,5 @@
-import { isEmpty } from '@footprint/core/calculation/card';
 import { formatTonnes } from '@footprint/core/calculation/format';
+import { hasFigure } from '@footprint/core/guidance/cardEntries';
 import { entryTexts } from '@footprint/core/i18n/stepEntry';
 import type { ReactElement, ReactNode } from 'react';
 import { FooterSummary } from '@/components/shell/FooterSummary';
@@ -11,7 +11,7 @@ type Props = { assessmentId: string; children: ReactNode };
 export const RunningTotal = ({ assessmentId, children }: Props): ReactElement => {
   const t = useTranslate();
   const { filled, count, tonnes } = useInventory(assessmentId, ({ footprint: { cards, totalKg } }) => ({
-    filled: cards.filter((card) => !isEmpty(card)).length,
+    filled: cards.filter(hasFigure).length,
     count: cards.length,
     tonnes: formatTonnes(totalKg),
   }));

@@ -58,7 +58,6 @@ export const SiteMonths = ({ view: { at, card, entries: all, frame }, site, open
   const totals = entries.filter(isTotal);
   const clearTotals = (): boolean =>
     attempt(t, () => patchEntries(at, totals, { quantity: null, working: null, paidThb: null }));
-  const done = <Button grow variant="secondary" icon="check" label={t(monthTexts.done)} onPress={onDone} />;
   if (totals.length > 0) {
     const quantity = totals.map((total) => quantityOf(total, t)).join(' + ');
     return (
@@ -73,7 +72,16 @@ export const SiteMonths = ({ view: { at, card, entries: all, frame }, site, open
   return (
     <>
       <CoverageStrip source={source} entries={entries} period={frame} />
-      <UnitSelect source={source} value={unit} onChange={changeUnit} disabled={source.allowedUnits.length === 1} />
+      <Row wrap spread>
+        <UnitSelect
+          beside
+          source={source}
+          value={unit}
+          onChange={changeUnit}
+          disabled={source.allowedUnits.length === 1}
+        />
+        <TextLink icon="paste" label={t(monthTexts.paste)} onPress={() => setPasting({ text: '' })} />
+      </Row>
       <Txt variant="caption" tone="muted">
         {t(monthTexts.help)}
       </Txt>
@@ -82,16 +90,7 @@ export const SiteMonths = ({ view: { at, card, entries: all, frame }, site, open
           <MonthField key={cell.month} {...cell} unit={unit} onType={type} onPaste={paste} onOpen={openEntry} />
         ))}
       </Row>
-      <Row wrap>
-        <Button
-          grow
-          variant="secondary"
-          icon="paste"
-          label={t(monthTexts.paste)}
-          onPress={() => setPasting({ text: '' })}
-        />
-        {done}
-      </Row>
+      <Button variant="secondary" icon="check" label={t(monthTexts.done)} onPress={onDone} />
       {pasting && (
         <PasteSheet
           {...pasting}

@@ -36,19 +36,28 @@ export const SourceCard = memo(
     const inGrid = byMonth && !frame.locked;
     const plain = isPlain(entries) && !followsOthers(source);
     const name = source.categories.length > 1 ? `${t(source.name)}, ${t(categoryTexts[category])}` : t(source.name);
+    const result = (
+      <>
+        {!frame.locked && <StaleNotice view={view} />}
+        <CardWorking view={view} />
+      </>
+    );
     return (
-      <Panel role="group" aria-label={name} testID={`card-${key}`} style={styles.card}>
-        <CardHeader card={card} entries={entries} />
+      <Panel gap="sm" role="group" aria-label={name} testID={`card-${key}`} style={styles.card}>
+        <CardHeader view={view} />
         {inGrid && <MonthGrid view={view} open={open} onDone={closeMonths} />}
-        {!inGrid && plain && <PlainEntry view={view} open={open} />}
+        {!inGrid && plain && (
+          <PlainEntry view={view} open={open}>
+            {result}
+          </PlainEntry>
+        )}
         {!inGrid && !plain && (
           <>
             <SiteStrips view={view} />
             <EntryList view={view} open={open} />
           </>
         )}
-        {!frame.locked && <StaleNotice view={view} />}
-        <CardWorking view={view} />
+        {(inGrid || !plain) && result}
         {!frame.locked && <CardActions {...{ at, source, category, plain, byMonth, open }} />}
       </Panel>
     );

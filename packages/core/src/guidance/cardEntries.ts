@@ -1,4 +1,4 @@
-import type { Card } from '../calculation/card';
+import { isEmpty, type Card } from '../calculation/card';
 import { monthsIn, overlapOf, rangeOf, type DateRange, type IsoMonth, type Period } from '../calculation/dates';
 import { product, sum, type DecimalString } from '../calculation/decimal';
 import type { Line, OwnFactor } from '../calculation/line';
@@ -11,6 +11,9 @@ import { coveredDays } from './coverage';
 /** Whether the user would miss it. Any other entry only keeps its source selected, or its month's place. */
 export const hasContent = ({ quantity, note, documentIds }: Entry): boolean =>
   quantity !== null || note !== '' || documentIds.length > 0;
+
+/** A category 3 source is never empty, but has nothing to show until what it follows is entered. */
+export const hasFigure = (card: Card): boolean => !isEmpty(card) && card.follows?.length !== 0;
 
 export const lastEdited = (entries: readonly Entry[]): Entry | undefined =>
   entries.reduce<Entry | undefined>(

@@ -49,11 +49,12 @@ export const entryTexts = defineTexts({
   },
   unit: { en: 'Unit', th: 'หน่วยวัด' },
   note: { en: 'Note', th: 'หมายเหตุ' },
+  notePrompt: { en: 'Note (optional)', th: 'หมายเหตุ (ไม่บังคับ)' },
 
   factorFrom: { en: 'Factor: %{citation}', th: 'ค่าการปล่อย: %{citation}' },
   biogenic: { en: 'Biogenic CO₂, reported apart: %{kg} kg', th: 'CO₂ ชีวภาพ รายงานแยก: %{kg} กก.' },
   otherFactors: { en: 'With other factors and units: %{kg} kg in all', th: 'รวมค่าการปล่อยและหน่วยอื่นแล้วเป็น %{kg} กก.' },
-  changeWorking: { en: 'Change the working', th: 'แก้ไขการคำนวณ' },
+
   stale: {
     en: {
       one: 'The figures behind one calculated entry have changed.',
@@ -93,7 +94,7 @@ export const monthTexts = defineTexts({
   estimated: { en: 'Estimated', th: 'ค่าประมาณ' },
   partial: { en: 'Partly covered', th: 'มีบางวัน' },
   missing: { en: 'Missing', th: 'ยังไม่มี' },
-  help: { en: 'Leave a lost month blank. Enter 0 if nothing was used.', th: 'เดือนที่บิลหายให้เว้นว่าง เดือนที่ไม่ได้ใช้ให้กรอก 0' },
+  help: { en: 'Leave a lost month blank. Enter 0 if nothing was used.', th: 'บิลหายให้เว้นว่าง ไม่ได้ใช้เลยให้กรอก 0' },
   inBill: { en: 'In a bill', th: 'อยู่ในบิล' },
   anotherSite: { en: 'Another site', th: 'เพิ่มสถานที่' },
   siteName: { en: 'Site name', th: 'ชื่อสถานที่' },
@@ -104,7 +105,7 @@ export const monthTexts = defineTexts({
   },
   replaceTotal: { en: 'Clear the total and enter months', th: 'ล้างยอดรวม แล้วกรอกรายเดือน' },
   done: { en: 'Done', th: 'เสร็จแล้ว' },
-  paste: { en: 'Paste from a spreadsheet', th: 'วางจาก Excel' },
+  paste: { en: 'Paste from Excel', th: 'วางจาก Excel' },
   pasted: { en: 'A row or a column, in %{unit}', th: 'ข้อมูลหนึ่งแถวหรือหนึ่งคอลัมน์ เป็น%{unit}' },
   pasteHint: {
     en: 'Month names, a heading and a total may come too. With no names, the first cell is %{month}.',
@@ -140,6 +141,7 @@ export const billTexts = defineTexts({
   paidHint: { en: 'Only used to check the quantity.', th: 'ใช้ตรวจทานปริมาณเท่านั้น' },
   typeInstead: { en: 'Type the quantity instead', th: 'กรอกปริมาณจริงแทน' },
   goesTo: { en: 'This goes on the card “%{name}”.', th: 'รายการนี้จะอยู่ใน “%{name}”' },
+  wentTo: { en: 'Saved under “%{name}”.', th: 'บันทึกไว้ใน “%{name}” แล้ว' },
   incomplete: { en: 'Check the fields marked above.', th: 'กรุณาตรวจช่องที่มีข้อความสีแดงด้านบน' },
   rivals: { en: 'Already entered for these days: %{entries}', th: 'ช่วงวันเดียวกันมีรายการอยู่แล้ว: %{entries}' },
   replace: { en: 'Replace it', th: 'ใช้รายการใหม่แทน' },
@@ -153,7 +155,7 @@ export const ownFactorTexts = defineTexts({
   forCard: { en: 'It applies to every entry on this card.', th: 'ใช้กับทุกรายการของแหล่งปล่อยนี้' },
   forEntry: { en: 'It applies to this entry alone.', th: 'ใช้กับรายการนี้เท่านั้น' },
   catalogValue: { en: 'The catalog has %{factor}.', th: 'ค่ามาตรฐานคือ %{factor}' },
-  factor: { en: 'kg CO₂e per %{unit}', th: 'กก. CO₂e ต่อ %{unit}' },
+  factor: { en: 'Your factor (kg CO₂e per %{unit})', th: 'ค่าการปล่อย (กก. CO₂e ต่อ %{unit})' },
   farOff: {
     en: 'This is far from the catalog’s figure. Check that yours is in kg, and per %{unit}.',
     th: 'ค่านี้ต่างจากค่ามาตรฐานมาก ตรวจดูว่าเป็นกิโลกรัม และต่อ %{unit} จริง',

@@ -1,4 +1,4 @@
-import type { Field } from './types';
+import type { Field, Inputs } from './types';
 
 // Fields that several calculators ask for.
 
@@ -28,5 +28,9 @@ export const journey: Field = {
   options: { return: { en: 'Return', th: 'ไป-กลับ' }, single: { en: 'One way', th: 'เที่ยวเดียว' } },
   initial: () => 'return',
 };
+
+/** "%{trips} trip" or "%{trips} trips", for an English working. */
+export const counted = (inputs: Partial<Inputs>, name: string, noun: string): string =>
+  `%{${name}} ${noun}${inputs[name] === '1' ? '' : 's'}`;
 
 export const legsOf = (chosenJourney: string): string => (chosenJourney === 'return' ? '2' : '1');

@@ -3,7 +3,7 @@ import { catalogs, findCatalog } from '../../catalog/catalog';
 import type { Source } from '../../catalog/types';
 import { problemTexts } from '../../i18n/errors';
 import type { Text } from '../../i18n/text';
-import { journey, legsOf, oneWayKm, people, trips, workingDays } from './fields';
+import { counted, journey, legsOf, oneWayKm, people, trips, workingDays } from './fields';
 import { defineCalculator, type Field } from './types';
 
 const isFlight = ({ id }: Source): boolean => id.startsWith('flight_');
@@ -32,10 +32,10 @@ export const commuting = defineCalculator({
     quantity: product(given.people, given.km, '2', given.days),
     unit: source.baseUnit,
   }),
-  working: {
-    en: '%{people} commuting × %{km} km × 2 ways × %{days} days',
+  working: (given) => ({
+    en: `${counted(given, 'people', 'commuter')} × %{km} km × 2 ways × %{days} days`,
     th: '%{people} คน × %{km} กม. × 2 ขา × %{days} วัน',
-  },
+  }),
 });
 
 export const roadTrips = defineCalculator({
@@ -53,10 +53,10 @@ export const roadTrips = defineCalculator({
     unit: source.baseUnit,
     found: { legs: legsOf(given.journey) },
   }),
-  working: {
-    en: '%{km} km × %{legs} (%{journey}) × %{trips} trips',
+  working: (given) => ({
+    en: `%{km} km × %{legs} (%{journey}) × ${counted(given, 'trips', 'trip')}`,
     th: '%{km} กม. × %{legs} (%{journey}) × %{trips} ครั้ง',
-  },
+  }),
 });
 
 const ROUTES = catalogs.flatMap((catalog) => catalog.routes);
@@ -116,10 +116,10 @@ export const flights = defineCalculator({
       found: { km, legs },
     };
   },
-  working: ({ cabin: chosen }) => {
-    const heading = chosen ? '%{route}, %{cabin}' : '%{route}';
+  working: (given) => {
+    const heading = given.cabin ? '%{route}, %{cabin}' : '%{route}';
     return {
-      en: `${heading}: %{km} km × %{legs} (%{journey}) × %{travellers} travelling × %{trips} trips`,
+      en: `${heading}: %{km} km × %{legs} (%{journey}) × ${counted(given, 'travellers', 'traveller')} × ${counted(given, 'trips', 'trip')}`,
       th: `${heading}: %{km} กม. × %{legs} (%{journey}) × %{travellers} คน × %{trips} ครั้ง`,
     };
   },
@@ -145,10 +145,10 @@ export const freight = defineCalculator({
     quantity: product(given.weight, given.km, given.loads),
     unit: given.weighedIn === 'kg' ? 'kg-km' : 'tonne-km',
   }),
-  working: {
-    en: '%{weight} %{weighedIn} × %{km} km × %{loads} loads',
+  working: (given) => ({
+    en: `%{weight} %{weighedIn} × %{km} km × ${counted(given, 'loads', 'load')}`,
     th: '%{weight} %{weighedIn} × %{km} กม. × %{loads} เที่ยว',
-  },
+  }),
 });
 
 export const roomNights = defineCalculator({
@@ -161,5 +161,8 @@ export const roomNights = defineCalculator({
     nights: { kind: 'number', label: { en: 'Nights', th: 'จำนวนคืน' } },
   },
   compute: (given) => ({ quantity: product(given.rooms, given.nights), unit: 'room-night' }),
-  working: { en: '%{rooms} rooms × %{nights} nights', th: '%{rooms} ห้อง × %{nights} คืน' },
+  working: (given) => ({
+    en: `${counted(given, 'rooms', 'room')} × ${counted(given, 'nights', 'night')}`,
+    th: '%{rooms} ห้อง × %{nights} คืน',
+  }),
 });
