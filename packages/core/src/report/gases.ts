@@ -1,9 +1,12 @@
 import { isCounted } from '../calculation/card';
 import { Exact, product, sum, type DecimalString } from '../calculation/decimal';
 import type { Footprint } from '../calculation/footprint';
+import type { Gas } from '../catalog/types';
 
 /** The seven gases that the GHG Protocol asks for, as they are printed. */
-export const KYOTO_GASES = { CO2: 'CO₂', CH4: 'CH₄', N2O: 'N₂O', HFCs: 'HFCs', PFCs: 'PFCs', SF6: 'SF₆', NF3: 'NF₃' };
+const KYOTO_GASES = { CO2: 'CO₂', CH4: 'CH₄', N2O: 'N₂O', HFCs: 'HFCs', PFCs: 'PFCs', SF6: 'SF₆', NF3: 'NF₃' };
+
+export const gasName = (gas: Gas): string => (gas === 'HCFCs' ? gas : KYOTO_GASES[gas]);
 
 export type GasSplit = {
   /** All seven, with null for a gas that no source emits. */

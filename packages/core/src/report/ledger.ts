@@ -1,13 +1,14 @@
 import { isCounted, type Card } from '../calculation/card';
 import type { DateRange } from '../calculation/dates';
-import type { DecimalString } from '../calculation/decimal';
+import { Exact, type DecimalString } from '../calculation/decimal';
 import { formatExact } from '../calculation/format';
 import type { Line } from '../calculation/line';
 import { formatArithmetic, formatQuantity } from '../calculation/workingText';
-import type { Scope } from '../catalog/types';
+import type { Scope, Source } from '../catalog/types';
 import { describeWorking } from '../guidance/calculators/describe';
 import { ledgerTexts } from '../i18n/report';
 import { categoryTexts, terms } from '../i18n/terms';
+import type { Translate } from '../i18n/text';
 import type { FactorList, FactorUse } from './factors';
 import type { ReportContext } from './section';
 
@@ -18,6 +19,8 @@ export type LedgerEntry = {
   dates: DateRange | null;
   site: string;
   arithmetic: string;
+  /** The arithmetic of the biogenic CO₂, where there is any. */
+  biogenic: string;
   /** How the quantity was reached, where it was not simply typed. */
   working: string;
   /** "Estimated", "Partly estimated" or nothing. */
@@ -44,6 +47,13 @@ const HASH_DIGITS = 8;
 
 // The same order on every device, whatever order the entries arrived in.
 const sortKey = ({ site, dates, line }: LedgerEntry): string => `${site}\0${dates?.from ?? ''}\0${line.entryId}`;
+
+const biogenicOf = (line: Line, source: Source, t: Translate): string => {
+  if (line.biogenicKg === '0') return '';
+  // The line's own product divides exactly, whether the catalog or the entry gave the factor.
+  const factor = new Exact(line.biogenicKg).dividedBy(line.baseQuantity).toFixed();
+  return formatArithmetic({ ...line, factor, kg: line.biogenicKg }, source, t);
+};
 
 export const buildLedgers = ({ inventory, summary, locale, t }: ReportContext, factors: FactorList): Ledger[] => {
   const { cards } = inventory.footprint;
@@ -75,6 +85,7 @@ export const buildLedgers = ({ inventory, summary, locale, t }: ReportContext, f
       dates: entry.from && entry.to ? { from: entry.from, to: entry.to } : null,
       site: entry.site ?? '',
       arithmetic: formatArithmetic(line, card.source, t),
+      biogenic: biogenicOf(line, card.source, t),
       working: card.follows ? followed(card) : (describeWorking(entry, locale) ?? ''),
       quality: wholly ? t(terms.estimated) : partly ? t(ledgerTexts.partly) : '',
       factor: factors.useOf(line, card.source),

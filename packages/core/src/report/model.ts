@@ -2,11 +2,12 @@ import { rangeOf } from '../calculation/dates';
 import { formatDate } from '../calculation/dateText';
 import type { Inventory } from '../contract/assessments';
 import { reportTexts } from '../i18n/report';
+import { summaryTexts } from '../i18n/summary';
 import { scopeModeTexts } from '../i18n/terms';
 import { translators, type Locale } from '../i18n/text';
 import { listFactors, type FactorUse } from './factors';
 import { buildLedgers, type Ledger } from './ledger';
-import type { ReportContext, Section } from './section';
+import { roundsApart, type ReportContext, type Section } from './section';
 import { aboutSection, methodSection } from './sections/about';
 import { exclusionsSection, findingsSection } from './sections/completeness';
 import { changeSections, cutsSection } from './sections/progress';
@@ -42,6 +43,11 @@ const statusOf = ({ inventory: { assessment, final }, locale, t }: ReportContext
       })
     : t(reportTexts.draftNotice);
 
+const withRoundingNote = (section: Section, { t }: ReportContext): Section =>
+  section.table && roundsApart(section.table)
+    ? { ...section, notes: [...section.notes, t(summaryTexts.rounding)] }
+    : section;
+
 /** Factors and names come from the result's own cards, so a later catalog never changes a finalized report. */
 export const buildReport = (inventory: Inventory, locale: Locale): Report => {
   const t = translators[locale];
@@ -74,7 +80,7 @@ export const buildReport = (inventory: Inventory, locale: Locale): Report => {
       findingsSection(context),
       ...cutsSection(context),
       methodSection(context, factors.uses),
-    ],
+    ].map((section) => withRoundingNote(section, context)),
     ledgers: buildLedgers(context, factors),
     factors: factors.uses,
     credits: factors.credits,

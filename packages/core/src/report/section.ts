@@ -1,4 +1,5 @@
-import type { DecimalString } from '../calculation/decimal';
+import { sum, type DecimalString } from '../calculation/decimal';
+import { roundingDiffers } from '../calculation/format';
 import type { Inventory } from '../contract/assessments';
 import type { Locale, Translate } from '../i18n/text';
 import type { Summary } from './summary';
@@ -26,5 +27,15 @@ export const amountColumn = (heading: string): Column => ({ heading, kind: 'amou
 
 export const isAmount = (cell: Cell): cell is Amount => typeof cell === 'object' && 'kg' in cell;
 
+const isPercent = (cell: Cell): cell is { percent: DecimalString } => typeof cell === 'object' && 'percent' in cell;
+
 /** The notes that apply. */
 export const present = (notes: (string | null | false)[]): string[] => notes.filter((note): note is string => !!note);
+
+/** Whether any column, as it is shown, fails to add up to its total. */
+export const roundsApart = ({ rows, total = [] }: Table): boolean =>
+  total.some((whole, column) => {
+    const parts = rows.map((row) => row[column] ?? '');
+    if (isAmount(whole)) return roundingDiffers(parts.filter(isAmount).map(({ kg }) => kg));
+    return isPercent(whole) && !sum(parts.filter(isPercent).map(({ percent }) => percent)).equals(whole.percent);
+  });

@@ -7,6 +7,7 @@ import { headingTexts, progressTexts, reportTexts, resultTexts, scopeMeaningText
 import { terms } from '../../i18n/terms';
 import type { Translate } from '../../i18n/text';
 import type { Report } from '../model';
+import { placeOf } from '../sections/totals';
 import type { Summary } from '../summary';
 import { markup, type Markup } from './markup';
 import { SCOPE_INKS } from './styles';
@@ -48,13 +49,9 @@ const tiles = ({ perPersonKg, estimatedPercent, change }: Summary, { locale }: R
   return [...always, tile(label, formatChange(change.percent))];
 };
 
-const largestSources = ({ sources, scopes, totalKg }: Summary, t: Translate): Markup => {
+const largestSources = ({ sources, totalKg }: Summary, t: Translate): Markup => {
   const rows = sources.slice(0, LARGEST).map(
-    ({
-      card,
-      name,
-      percent,
-    }) => markup`<tr><td>${name}</td><td class="quiet">${scopes[card.source.scope - 1]?.name ?? ''}</td>
+    ({ card, name, percent }) => markup`<tr><td>${name}</td><td class="quiet">${placeOf(card, t)}</td>
 <td class="bar"><div style="width:${percentOf(card.kg, sources[0]?.card.kg ?? '0')}%;background:${SCOPE_INKS[card.source.scope]}"></div></td>
 ${figures(card.kg, percent)}</tr>`,
   );

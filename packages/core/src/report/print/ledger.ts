@@ -1,7 +1,8 @@
 import { formatRange } from '../../calculation/dateText';
-import { formatTonnes } from '../../calculation/format';
+import { formatTonnes, roundingDiffers } from '../../calculation/format';
 import { formatFactor, formatQuantity } from '../../calculation/workingText';
 import { headingTexts, ledgerTexts, reportTexts } from '../../i18n/report';
+import { summaryTexts } from '../../i18n/summary';
 import { terms } from '../../i18n/terms';
 import { translators, type Locale } from '../../i18n/text';
 import type { FactorUse } from '../factors';
@@ -18,6 +19,7 @@ const entryRow = (entry: LedgerEntry, locale: Locale): Markup => {
   const details = [
     entry.working,
     factor.own ? factor.citation : '',
+    entry.biogenic && `${t(headingTexts.biogenic)}: ${entry.biogenic}`,
     entry.note && `${t(headingTexts.note)}: ${entry.note}`,
   ];
   return markup`<tr><td>${when}${detail(entry.site)}</td>
@@ -47,14 +49,15 @@ export const ledgerMarkup = ({ name, kg, counted, apart }: Ledger, locale: Local
   const result = kg === null ? t(terms.notAssessed) : `${formatTonnes(kg)} tCO₂e`;
   return markup`<h2>${t(ledgerTexts.title, { scope: name })} · ${result}</h2>
 ${sources.map((source) => sourceTable(source, locale))}
+${roundingDiffers(counted.map(({ card }) => card.kg)) && markup`<p class="quiet">${t(summaryTexts.rounding)}</p>`}
 ${kg !== null && sources.length === 0 && markup`<p>${t(reportTexts.noneReported)}</p>`}`;
 };
 
 export const factorsMarkup = ({ factors, credits, locale }: Report): Markup => {
   const t = translators[locale];
-  const row = ({ number, source, factor, citation, own }: FactorUse): Markup =>
+  const row = ({ number, source, factor, citation, own, gases }: FactorUse): Markup =>
     markup`<tr><td>[${number}]</td><td>${t(source.name)}${detail(formatFactor(factor, source, t))}</td>
-<td>${citation}${!own && detail(source.citation.note)}</td></tr>`;
+<td>${citation}${!own && detail(source.citation.note)}${detail(gases)}</td></tr>`;
   return markup`<h2>${t(ledgerTexts.factors)}</h2>
 <table class="ledger"><colgroup><col style="width:7%"><col style="width:31%"><col></colgroup>
 <thead><tr><th>${t(headingTexts.number)}</th><th>${t(headingTexts.factor)}</th><th>${t(headingTexts.citation)}</th></tr></thead>

@@ -23,20 +23,22 @@ export const styleSheet = (fonts: PrintFonts, footer: string): Markup => ({
 html{-webkit-print-color-adjust:exact;print-color-adjust:exact;-webkit-text-size-adjust:100%}
 body{font:9pt/1.6 Plex,sans-serif;color:#14201c;overflow-wrap:break-word}
 h1,h2,h3,th,b{font-weight:600}
-h1{font-size:19pt}
+h1{font-size:17pt}
 h2{font-size:12pt;color:#0a6b4b;padding:14pt 0 2pt;break-after:avoid}
 p{margin-top:4pt;orphans:3;widows:3}
 small,.quiet{color:#55635e}
 small{display:block;font-size:8pt}
 .typed{white-space:pre-wrap;overflow-wrap:anywhere}
+td.typed:first-child{min-width:135pt}
 .whole,tr{break-inside:avoid}
 table{width:100%;border-collapse:collapse}
 th,td{padding:2.5pt 5pt;text-align:left;vertical-align:top;border-bottom:.5pt solid #d5ddd9}
 thead th{background:#eef4f1;font-size:8pt;vertical-align:bottom}
-.figure{text-align:right;width:68pt;font-variant-numeric:tabular-nums}
+.figure{text-align:right;width:72pt;font-variant-numeric:tabular-nums}
 td.figure{white-space:nowrap}
-.wide td:first-child{width:29%}
-.wide .figure{width:52pt}
+.wide td:first-child{width:31%}
+.wide .figure{width:54pt}
+.figure+:not(.figure){padding-left:12pt}
 .facts th{width:34%;font-weight:400;color:#55635e}
 .total{break-before:avoid}
 .total td{font-weight:600;border-top:1pt solid #14201c;border-bottom:0}
@@ -53,7 +55,7 @@ td.figure{white-space:nowrap}
 .subtitle{font-size:12pt}
 .draft{color:#b42318;font-weight:600}
 .hero{display:flex;align-items:center;margin-top:14pt}
-.hero svg{flex:none;width:140pt;height:140pt;margin-right:24pt}
+.hero svg{flex:none;width:124pt;height:124pt;margin-right:24pt}
 .hero>div{flex:1}
 .grand{font-size:28pt;font-weight:600;line-height:1.3}
 .grand span{font-size:12pt;font-weight:400}
@@ -63,7 +65,8 @@ td.figure{white-space:nowrap}
 .tiles>div{flex:1;margin:0 3pt;padding:6pt 10pt;border-radius:6pt;background:#eef4f1}
 .tiles b{font-size:12pt}
 .ranking .figure{width:44pt}
-.bar{width:30%;vertical-align:middle}
+.ranking .quiet:not(.figure){font-size:8pt;vertical-align:middle}
+.bar{width:15%;vertical-align:middle}
 .bar div{height:6pt;min-width:1pt;border-radius:3pt}
 .notice{margin-top:12pt;padding:4pt 10pt 8pt;border:.5pt solid #b9c6c0;border-radius:6pt;font-size:8.5pt}`,
 });

@@ -1,4 +1,4 @@
-import { formatExact, formatFixed, formatKg, formatTonnes } from '../../calculation/format';
+import { formatExact, formatFixed, formatTonnes } from '../../calculation/format';
 import { headingTexts } from '../../i18n/report';
 import type { Translate } from '../../i18n/text';
 import { isAmount, type Cell, type Section, type Table } from '../section';
@@ -16,22 +16,23 @@ const printed = (cell: Cell): string => {
 };
 
 const tableOf = ({ columns, rows, total }: Table, t: Translate): Markup => {
-  // Kilograms keep a small source from reading only 0.00. A table of several amounts has no room for them.
-  const withKg = columns.filter(({ kind }) => kind === 'amount').length === 1;
+  // Kilograms keep a small source from reading only 0.00. A table of many columns has no room for them.
+  const wide = columns.length >= WIDE_COLUMNS;
+  const withKg = !wide && columns.filter(({ kind }) => kind === 'amount').length === 1;
   const cells = (row: Cell[]): Markup[] =>
     columns.map(({ kind }, index) => {
       const cell = row[index] ?? '';
       if (kind === 'text') return markup`<td class="typed">${printed(cell)}</td>`;
       if (kind === 'number' || !withKg) return markup`<td class="figure">${printed(cell)}</td>`;
       return isAmount(cell)
-        ? markup`<td class="figure">${printed(cell)}</td><td class="figure quiet">${formatKg(cell.kg)}</td>`
+        ? markup`<td class="figure">${printed(cell)}</td><td class="figure quiet">${formatFixed(cell.kg, 2)}</td>`
         : markup`<td class="figure quiet" colspan="2">${printed(cell)}</td>`;
     });
   const headings = columns.map(({ heading, kind }) => [
     markup`<th class="${kind !== 'text' && 'figure'}">${heading}</th>`,
     kind === 'amount' && withKg && markup`<th class="figure">${t(headingTexts.kg)}</th>`,
   ]);
-  return markup`<table class="${columns.length >= WIDE_COLUMNS && 'wide'}"><thead><tr>${headings}</tr></thead><tbody>
+  return markup`<table class="${wide && 'wide'}"><thead><tr>${headings}</tr></thead><tbody>
 ${rows.map((row) => markup`<tr>${cells(row)}</tr>`)}
 ${!!total && markup`<tr class="total">${cells(total)}</tr>`}</tbody></table>`;
 };

@@ -6,7 +6,7 @@ import { countryTexts } from '../../i18n/countries';
 import { aboutTexts, methodTexts, placesTexts } from '../../i18n/report';
 import { boundaryTexts, scopeModeTexts, sectorTexts } from '../../i18n/terms';
 import type { FactorUse } from '../factors';
-import { KYOTO_GASES } from '../gases';
+import { gasName } from '../gases';
 import { present, type ReportContext, type Section } from '../section';
 
 export const aboutSection = ({ inventory: { assessment, organization }, locale, t }: ReportContext): Section => {
@@ -34,7 +34,7 @@ export const methodSection = ({ inventory, locale, t }: ReportContext, factors: 
     published.flatMap(({ name, gases = [] }) =>
       gases.map(({ gas, gwp }) => {
         // HFCs and HCFCs are families, each member with its own value.
-        const label = gas === 'HFCs' || gas === 'HCFCs' ? t(name) : KYOTO_GASES[gas];
+        const label = gas === 'HFCs' || gas === 'HCFCs' ? t(name) : gasName(gas);
         return `${label} = ${formatExact(gwp)}`;
       }),
     ),

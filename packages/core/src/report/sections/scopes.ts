@@ -1,6 +1,5 @@
 import { isEmpty, type Card } from '../../calculation/card';
 import { percentOf, sum, tonnesOf, type DecimalString } from '../../calculation/decimal';
-import { roundingDiffers } from '../../calculation/format';
 import { formatQuantity } from '../../calculation/workingText';
 import { SCOPE3_CATEGORIES, scope3Number } from '../../catalog/catalog';
 import { headingTexts, reportTexts, resultTexts } from '../../i18n/report';
@@ -9,7 +8,6 @@ import { categoryTexts, scopeTexts, terms } from '../../i18n/terms';
 import { splitByGas } from '../gases';
 import {
   amountColumn,
-  isAmount,
   numberColumn,
   present,
   textColumn,
@@ -20,14 +18,6 @@ import {
 
 // Whole grams: an office's N₂O is well under a kilogram.
 const GAS_TONNE_PLACES = 6;
-
-const roundsApart = (rows: Cell[][]): boolean =>
-  roundingDiffers(
-    rows
-      .flat()
-      .filter(isAmount)
-      .map(({ kg }) => kg),
-  );
 
 export const gasSection = ({ inventory: { footprint }, t }: ReportContext): Section => {
   const { gases, notSplitKg, roundingKg } = splitByGas(footprint);
@@ -55,7 +45,6 @@ export const gasSection = ({ inventory: { footprint }, t }: ReportContext): Sect
     notes: present([
       notSplitKg !== '0' && t(resultTexts.notSplitNote),
       roundingKg !== '0' && t(resultTexts.gasRoundingNote),
-      roundsApart(rows) && t(summaryTexts.rounding),
     ]),
   };
 };
@@ -123,6 +112,6 @@ export const categorySection = ({ inventory: { assessment, footprint }, summary,
         '',
       ],
     },
-    notes: present([roundsApart(rows) && t(summaryTexts.rounding)]),
+    notes: present([assessed && t(resultTexts.categoryShares)]),
   };
 };

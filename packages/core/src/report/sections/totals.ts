@@ -1,18 +1,15 @@
-import { isCounted, isEmpty } from '../../calculation/card';
+import { isCounted, isEmpty, type Card } from '../../calculation/card';
 import { Exact, percentOf, sum, wholeTonnes, type DecimalString } from '../../calculation/decimal';
 import { headingTexts, reportTexts, resultTexts, scopeMeaningTexts } from '../../i18n/report';
 import { summaryTexts } from '../../i18n/summary';
-import { scopeTexts, terms } from '../../i18n/terms';
-import {
-  amountColumn,
-  numberColumn,
-  present,
-  textColumn,
-  type Cell,
-  type ReportContext,
-  type Section,
-} from '../section';
+import { categoryTexts, scopeTexts, terms } from '../../i18n/terms';
+import type { Translate } from '../../i18n/text';
+import { amountColumn, numberColumn, textColumn, type Cell, type ReportContext, type Section } from '../section';
 import { cardName } from '../summary';
+
+/** "Scope 3 · Employee commuting". */
+export const placeOf = ({ source, category }: Card, t: Translate): string =>
+  `${t(scopeTexts[source.scope])} · ${t(categoryTexts[category])}`;
 
 const allOf = (kg: DecimalString): Cell => ({ percent: percentOf(kg, kg, 1) });
 
@@ -31,7 +28,7 @@ export const scopesSection = ({ summary, t }: ReportContext): Section => ({
     ]),
     total: [t(reportTexts.total), { kg: summary.totalKg }, allOf(summary.totalKg)],
   },
-  notes: present([t(resultTexts.gross), summary.scopesNote]),
+  notes: [t(resultTexts.gross)],
 });
 
 export const sourcesSection = ({ inventory: { footprint }, summary, t }: ReportContext): Section => ({
@@ -44,24 +41,14 @@ export const sourcesSection = ({ inventory: { footprint }, summary, t }: ReportC
       textColumn(t(headingTexts.scope)),
     ],
     rows: [
-      ...summary.sources.map(({ card, name, percent }) => [
-        name,
-        { kg: card.kg },
-        { percent },
-        t(scopeTexts[card.source.scope]),
-      ]),
+      ...summary.sources.map(({ card, name, percent }) => [name, { kg: card.kg }, { percent }, placeOf(card, t)]),
       ...footprint.cards
         .filter((card) => isCounted(card) && isEmpty(card))
-        .map((card) => [
-          cardName(card, footprint.cards, t),
-          t(reportTexts.noValue),
-          '',
-          t(scopeTexts[card.source.scope]),
-        ]),
+        .map((card) => [cardName(card, footprint.cards, t), t(reportTexts.noValue), '', placeOf(card, t)]),
     ],
     total: [t(reportTexts.total), { kg: summary.totalKg }, allOf(summary.totalKg), ''],
   },
-  notes: present([summary.sourcesNote]),
+  notes: [],
 });
 
 export const apartSection = ({ inventory: { footprint }, t }: ReportContext): Section => {
