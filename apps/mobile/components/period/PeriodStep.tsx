@@ -35,7 +35,7 @@ type Props = {
   below?: ReactNode;
 };
 
-const TERMS = ['footprint', 'scope', 'co2e', 'ghg_protocol'] as const;
+const TERMS = ['footprint', 'scope', 'co2e'] as const;
 
 export const PeriodStep = (props: Props): ReactElement => {
   const { form, sector, inventory, lastYear, readOnly = false, save, above, below } = props;
@@ -90,7 +90,7 @@ export const PeriodStep = (props: Props): ReactElement => {
         <Txt variant="caption" tone="muted">
           {t(texts.newWords)}
         </Txt>
-        <Row wrap gap="lg" style={{ rowGap: 0 }}>
+        <Row wrap gap="md">
           {TERMS.map((id) => (
             <Term key={id} id={id} />
           ))}

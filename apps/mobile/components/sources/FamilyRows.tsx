@@ -1,6 +1,5 @@
 import type { Inventory } from '@footprint/core/contract/assessments';
 import type { Fold } from '@footprint/core/guidance/checklist/checklist';
-import { stepSourcesTexts as texts } from '@footprint/core/i18n/stepSources';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Column';
@@ -40,10 +39,7 @@ export const FamilyRows = ({ fold: { family, sources }, inventory }: Props): Rea
         <Row gap="md">
           <Icon name={TOPIC_ICONS[family.topic]} size={22} tone={ticked.length > 0 ? 'accent' : 'muted'} />
           <Txt variant="strong" grow>
-            {t(family.name)}{' '}
-            <Txt variant="caption" tone="muted">
-              {t(texts.kinds, { count: sources.length })}
-            </Txt>
+            {t(family.name)}
           </Txt>
           <Column style={styles.arrow}>
             <Icon name={open ? 'collapse' : 'expand'} size={22} tone="muted" />

@@ -1,10 +1,11 @@
-import { followsOthers, isCounted, type Card } from '../calculation/card';
+import { isCounted, type Card } from '../calculation/card';
 import { SCOPE3_CATEGORIES } from '../catalog/catalog';
 import type { Category, Scope } from '../catalog/types';
 import type { Inventory } from '../contract/assessments';
 import { categoryTexts, scopeTexts } from '../i18n/terms';
 import { defineTexts, type Translate } from '../i18n/text';
 import { awaitsChoice, standingsOf, type Standing } from './questions/progress';
+import { upstream } from './questions/purchases';
 import { questionsFor } from './questions/questions';
 import type { Question } from './questions/types';
 import { upstreamOf } from './selection';
@@ -60,7 +61,12 @@ const unfollowedEnergy = ({ assessment, footprint }: Inventory, t: Translate): E
       const [follower] = upstreamOf(assessment, [key]);
       if (footprint.cards.some((card) => card.key === follower)) return [];
       const reason = t(follower ? texts.upstreamLeftOut : texts.noUpstreamFactor);
-      return { scope: 3, category: 's3_cat03', subject: t(texts.production, { source: t(source.name) }), reason };
+      return {
+        scope: 3,
+        category: upstream.category,
+        subject: t(texts.production, { source: t(source.name) }),
+        reason,
+      };
     });
 
 const exclusionsOfCategory = (category: Category, standings: Standing[], cards: Card[], t: Translate): Exclusion[] => {
@@ -86,13 +92,14 @@ export const exclusionsOf = (inventory: Inventory, t: Translate): Exclusion[] =>
   if (inventory.assessment.scopeMode === '12') {
     return [...direct, { scope: 3, category: null, subject: t(scopeTexts[3]), reason: t(texts.scopeLeftOut) }];
   }
-  const followsAny = cards.some((card) => followsOthers(card.source));
+  const following = standings.some(({ question, value }) => question === upstream && value === 'yes');
   return [
     ...direct,
-    ...SCOPE3_CATEGORIES.flatMap((category) => [
-      ...exclusionsOfCategory(category, standings, cards, t),
-      ...(category === 's3_cat03' && followsAny ? unfollowedEnergy(inventory, t) : []),
-    ]),
+    ...SCOPE3_CATEGORIES.flatMap((category) =>
+      following && category === upstream.category
+        ? unfollowedEnergy(inventory, t)
+        : exclusionsOfCategory(category, standings, cards, t),
+    ),
   ];
 };
 

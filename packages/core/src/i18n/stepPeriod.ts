@@ -6,7 +6,7 @@ export const stepPeriodTexts = defineTexts({
   period: { en: 'Period', th: 'ช่วงเวลา' },
   calendarYear: { en: '%{year}', th: 'ปี %{year}' },
   fiscalYear: { en: 'Oct – Sep', th: 'ปีงบประมาณ' },
-  otherPeriod: { en: 'Other', th: 'กำหนดเอง' },
+  otherPeriod: { en: 'Other', th: 'อื่น ๆ' },
   from: { en: 'From', th: 'ตั้งแต่' },
   to: { en: 'To', th: 'ถึง' },
 

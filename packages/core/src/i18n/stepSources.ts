@@ -1,11 +1,11 @@
 import { defineTexts } from './text';
 
 export const stepSourcesTexts = defineTexts({
-  heading: { en: 'What causes emissions?', th: 'ก๊าซเรือนกระจกมาจากไหนบ้าง' },
+  heading: { en: 'What causes emissions?', th: 'มีแหล่งปล่อยอะไรบ้าง' },
   views: { en: 'How to choose sources', th: 'วิธีเลือกแหล่งปล่อย' },
-  questions: { en: 'Questions', th: 'ตอบคำถาม' },
+  questions: { en: 'Questions', th: 'คำถาม' },
   checklist: { en: 'Checklist', th: 'เลือกเอง' },
-  suggest: { en: 'Suggest', th: 'แนะนำให้' },
+  suggest: { en: 'Suggest', th: 'แนะนำ' },
   answered: { en: '%{answered} of %{asked} answered', th: 'ตอบแล้ว %{answered} จาก %{asked} ข้อ' },
   needOne: { en: 'Choose at least one', th: 'เลือกอย่างน้อย 1 แหล่ง' },
   sources: { en: { one: '1 source', other: '%{count} sources' }, th: '%{count} แหล่งปล่อย' },
@@ -53,7 +53,6 @@ export const stepSourcesTexts = defineTexts({
     en: 'That is in Scope 3. To count it, go back and choose “The full picture”.',
     th: 'รายการนี้อยู่ในขอบเขตที่ 3 หากต้องการนับ ให้ย้อนกลับไปเลือก “ครบทุกด้าน”',
   },
-  kinds: { en: '%{count} kinds', th: '%{count} ชนิด' },
   whatFor: { en: 'What is it for?', th: 'ใช้กับอะไร' },
   aboutSource: { en: 'About %{source}', th: 'เกี่ยวกับ %{source}' },
 
@@ -75,7 +74,7 @@ export const stepSourcesTexts = defineTexts({
   },
   suggestOffline: {
     en: 'Suggest needs a connection. The questions and the checklist work offline.',
-    th: 'ปุ่มแนะนำให้ต้องใช้อินเทอร์เน็ต ส่วนการตอบคำถามและเลือกเองใช้ออฟไลน์ได้',
+    th: 'ปุ่มแนะนำต้องใช้อินเทอร์เน็ต ส่วนการตอบคำถามและเลือกเองใช้ออฟไลน์ได้',
   },
 
   removeTitle: { en: 'Remove %{sources}?', th: 'ลบ %{sources} หรือไม่' },

@@ -171,6 +171,7 @@ export const SYNONYMS: [ids: RegExp, words: string][] = [
   [/gaso/, 'petrol benzine น้ำมัน เบนซิน ก๊าซโซฮอล์ แก๊สโซฮอล'],
   [/diesel/, 'น้ำมัน โซล่า'],
   [/lpg/, 'gas cylinder propane แก๊ส ถังแก๊ส ค่าแก๊ส'],
+  [/^lpg_stationary/, 'แก๊สหุงต้ม'],
   [/^cng_/, 'gas แก๊ส เอ็นจีวี'],
   [/^septic_/, 'toilet restroom ห้องน้ำ ส้วม ถังแซท สิ่งปฏิกูล'],
   [/^wastewater_/, 'effluent cod pond น้ำทิ้ง'],

@@ -33,16 +33,27 @@ const isCompoundIn = (index: string[], word: string): boolean => {
   return isIn(index, bare) || cuts.some((cut) => isIn(index, bare.slice(0, cut)) && isIn(index, bare.slice(cut)));
 };
 
+/** A source's whole names, its own words, and those with its family's. */
+type Index = { names: string[]; own: string[]; all: string[] };
+
+const indexes = new WeakMap<Source, Index>();
+
+const buildIndex = (source: Source): Index => {
+  const family = familyOf(source);
+  const names = Object.values(source.name);
+  const own = [...names, ...SYNONYMS.filter(([ids]) => ids.test(source.id)).map(([, words]) => words)].flatMap(indexOf);
+  const shared = family ? [family.name.en, family.name.th, family.words].flatMap(indexOf) : [];
+  const index = { names: names.map((name) => wordsIn(name).join()), own, all: [...own, ...shared] };
+  indexes.set(source, index);
+  return index;
+};
+
 /** Lower is better, and null is no match. */
 const rankOf = (source: Source, words: string[], matches: typeof isIn): number | null => {
-  const family = familyOf(source);
-  const names = indexOf(`${source.name.en} ${source.name.th}`);
-  const synonyms = SYNONYMS.filter(([ids]) => ids.test(source.id)).map(([, synonym]) => synonym);
-  const own = [...names, ...indexOf(synonyms.join(' '))];
-  const all = [...own, ...indexOf(`${family?.name.en} ${family?.name.th} ${family?.words}`)];
+  const { names, own, all } = indexes.get(source) ?? buildIndex(source);
   const hasAll = (index: string[]): boolean => words.every((word) => matches(index, word));
   if (!hasAll(all)) return null;
-  if (Object.values(source.name).some((name) => wordsIn(name).join() === words.join())) return 0;
+  if (names.includes(words.join())) return 0;
   if (words.every((word) => own.includes(word))) return 1;
   if (words.every((word) => all.includes(word))) return 2;
   return hasAll(own) ? 3 : 4;

@@ -10,7 +10,7 @@ import {
   type Selection,
   type SelectionChange,
 } from '../selection';
-import { cardsUnder, choicesUnder, standingsOf } from './progress';
+import { cardsUnder, choicesUnder, questionsOffering, standingsOf } from './progress';
 import { upstream } from './purchases';
 import { QUESTIONS } from './questions';
 import type { Choice, Question } from './types';
@@ -20,8 +20,10 @@ export type Reply = SelectionChange & { answer: Omit<AnswerInput, 'updatedAt'> }
 
 /** Of these cards, those that no other question also holds. */
 const heldOnlyBy = (selection: Selection, question: Question, keys: string[]): string[] => {
-  const others = QUESTIONS.filter((other) => other !== question).map(standingsOf(selection));
-  return keys.filter((key) => !others.some(({ cardKeys }) => cardKeys.includes(key)));
+  const standingOf = standingsOf(selection);
+  return keys.filter((key) =>
+    questionsOffering(key).every((other) => other === question || !standingOf(other).cardKeys.includes(key)),
+  );
 };
 
 export const replyTo = (selection: Selection, question: Question, value: 'yes' | 'no' | 'unsure'): Reply => {
@@ -73,7 +75,7 @@ export const takeSuggestions = (selection: Selection, factorIds: string[]): Sele
     const source = sourcesFor(assessment).get(id);
     if (!source || !isAssessed(source, assessment)) return false;
     if (followsOthers(source)) return !settled.some(({ question }) => question === upstream);
-    const home = QUESTIONS.find((question) => cardsUnder(question).includes(id));
+    const [home] = questionsOffering(id);
     return !settled.some(({ question }) => question === home);
   });
   return changeSelection(selection, { add: fitting, suggested: true });

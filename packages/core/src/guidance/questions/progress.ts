@@ -11,6 +11,12 @@ export const choicesUnder = (step: Step): Choice[] =>
 /** Every card that a step or the choices below it can select. */
 export const cardsUnder = (step: Step): string[] => [step, ...choicesUnder(step)].flatMap(({ adds = [] }) => adds);
 
+const OFFERS = QUESTIONS.map((question) => ({ question, keys: new Set(cardsUnder(question)) }));
+
+/** The questions that can select a card, commonest first. */
+export const questionsOffering = (key: string): Question[] =>
+  OFFERS.filter(({ keys }) => keys.has(key)).map(({ question }) => question);
+
 /** Where a question stands. Entries alone say what is selected, so this can differ from the stored answer. */
 export type Standing = {
   question: Question;
@@ -36,7 +42,7 @@ export const standingsOf = (selection: Selection): ((question: Question) => Stan
 
   // A card that several questions offer belongs to those where it was picked, or else to the first.
   const belongsTo = (question: Question, key: string): boolean => {
-    const offering = QUESTIONS.filter((other) => cardsUnder(other).includes(key));
+    const offering = questionsOffering(key);
     const picking = offering.filter((other) =>
       choicesUnder(other).some((choice) => choice.adds?.includes(key) && wasPicked(other, choice)),
     );
