@@ -64,3 +64,13 @@ export const orNotFound = <T>(row: T | undefined): T => {
   if (row === undefined) throw new Refusal('not_found');
   return row;
 };
+
+/** A refusal as a value, for work in which one refused part must not stop the rest. */
+export const orRefusal = <T>(attempt: () => T): T | Refusal => {
+  try {
+    return attempt();
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+};

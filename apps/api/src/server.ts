@@ -5,6 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { createApp, type AppOptions } from './app';
 import { openDatabase } from './db/open';
+import { attemptsSettled } from './services/attempts';
 import { createBackend, type Providers } from './services/backend';
 import { startUpkeep } from './services/upkeep';
 import { StartupError, type Settings } from './settings';
@@ -66,7 +67,7 @@ export const startServer = async (
     url,
     stop: async () => {
       await drain(server);
-      await Promise.all([stopUpkeep(), backend.recognizer.close()]);
+      await Promise.all([stopUpkeep(), attemptsSettled(), backend.recognizer.close()]);
       await db.destroy();
     },
   };

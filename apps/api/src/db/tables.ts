@@ -72,7 +72,7 @@ export type CertificateRow = {
   filesReady: 0 | 1;
 };
 
-type Tables = {
+export type Tables = {
   users: UserRow;
   sessions: { tokenHash: string; userId: string; expiresAt: string };
   links: { tokenHash: string; email: string; locale: Locale; expiresAt: string };

@@ -25,14 +25,21 @@ export const countAttempt = (
     .executeTakeFirstOrThrow();
 };
 
+const uncounting = new Set<Promise<unknown>>();
+
 export const uncountAttempt = async ({ db }: Backend, key: string): Promise<void> => {
-  await db
+  const write = db
     .updateTable('attempts')
     .set({ hits: sql`hits - 1` })
     .where('key', '=', sha256(key))
     .where('hits', '>', 0)
     .execute();
+  uncounting.add(write);
+  await write.finally(() => uncounting.delete(write));
 };
+
+/** A success is uncounted after its reply has gone, so the database must stay open a little longer than the port. */
+export const attemptsSettled = (): Promise<unknown> => Promise.allSettled(uncounting);
 
 export const forgetAttempts = async ({ db }: Backend, key: string): Promise<void> => {
   await db.deleteFrom('attempts').where('key', '=', sha256(key)).execute();

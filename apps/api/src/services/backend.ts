@@ -10,6 +10,8 @@ import { fixedSuggester, tableSuggester, type Suggester } from '../providers/sug
 import type { Settings } from '../settings';
 import type { CertificateRenderer } from './certificates';
 import { DraftTotals } from './draftTotals';
+import { createEditQueue, type EditQueue } from './edits';
+import { createSessionFinder, type SessionFinder } from './sessions';
 
 export type Providers = {
   files: FileStore;
@@ -21,7 +23,13 @@ export type Providers = {
 };
 
 /** What every service works with. */
-export type Backend = Providers & { db: Db; settings: Settings & { PUBLIC_URL: string }; draftTotals: DraftTotals };
+export type Backend = Providers & {
+  db: Db;
+  settings: Settings & { PUBLIC_URL: string };
+  draftTotals: DraftTotals;
+  editQueue: EditQueue;
+  findSession: SessionFinder;
+};
 
 const providersFor = ({ DATA_DIR, SMTP_URL, MAIL_FROM, PUBLIC_URL, AI_PROVIDER }: Backend['settings']): Providers => ({
   files: folderStore(join(DATA_DIR, 'files')),
@@ -40,6 +48,8 @@ export const createBackend = (db: Db, settings: Backend['settings'], replaced?: 
   db,
   settings,
   draftTotals: new DraftTotals(),
+  editQueue: createEditQueue(db),
+  findSession: createSessionFinder(db),
   ...providersFor(settings),
   ...replaced,
 });

@@ -1,76 +1,56 @@
 import { isAssessed, sourceOf } from '@footprint/core/calculation/footprint';
-import { activityProblem, calculateLine } from '@footprint/core/calculation/line';
+import { calculateLine } from '@footprint/core/calculation/line';
 import { sourcesFor } from '@footprint/core/catalog/catalog';
-import type { DeletedEntry, Entry, EntryInput, EntryReply } from '@footprint/core/contract/entries';
-import { LIMITS } from '@footprint/core/contract/limits';
+import type { DeletedEntry, Entry, EntryReply } from '@footprint/core/contract/entries';
 import type { Answer, Decision } from '@footprint/core/contract/responses';
-import { editSchema, supersedes, type Edit } from '@footprint/core/contract/sync';
+import { editSchema, type Edit, type EditOutcome } from '@footprint/core/contract/sync';
+import { inGroups } from '../db/inGroups';
 import type { AssessmentRow, Db } from '../db/tables';
 import { inTransaction } from '../db/transactions';
-import { parseOrRefuse, Refusal } from '../refusal';
+import { orNotFound, orRefusal, parseOrRefuse, Refusal } from '../refusal';
 import { lockAssessment, permitted } from './access';
 import type { Backend } from './backend';
-import { standingOf, type Standing } from './records';
+import { draftWriter } from './draftWriter';
+import type { Standing } from './records';
 import type { Actor } from './sessions';
-import { requireDraft, requireHonestStamp } from './writeRules';
+import { requireDraft } from './writeRules';
 
-const requireFit = async (tx: Db, draft: AssessmentRow, entry: EntryInput): Promise<void> => {
-  const problem = activityProblem(entry, sourcesFor(draft), draft.country);
-  if (problem) throw new Refusal(problem.code, { field: problem.field });
-  if (entry.documentIds.length === 0) return;
-  // An id that no document has yet is one that is still waiting on a phone, and it must not hold the quantity back.
-  const foreign = await tx
-    .selectFrom('documents')
-    .select('id')
-    .where('id', 'in', entry.documentIds)
-    .where('assessmentId', '<>', draft.id)
-    .executeTakeFirst();
-  if (foreign) throw new Refusal('not_found', { field: 'documentIds' });
-};
+/** One request's edits. One that could not be parsed keeps its place as a refusal. */
+type Submission = { actor: Actor; edits: (Edit | Refusal)[] };
+type Accepted = { draft: AssessmentRow; outcomes: (Standing | Refusal)[] };
 
-/** Last write wins. Advances the counters of `draft`, which the caller stores. A refusal comes before any write. */
-const applyEdit = async (tx: Db, draft: AssessmentRow, actor: Actor, edit: Edit): Promise<Standing> => {
-  requireHonestStamp(edit.body);
-  if (edit.kind === 'entry') await requireFit(tx, draft, edit.body);
-  const kind = edit.kind === 'deletion' ? 'entry' : edit.kind;
-  const standing = await tx
-    .selectFrom('records')
-    .leftJoin('users', 'users.id', 'editedBy')
-    .select(['kind', 'records.id', 'body', 'updatedAt', 'editedBy', 'displayName as editedByName'])
-    .where('records.id', '=', edit.id)
-    .where('kind', '=', kind)
-    .where('assessmentId', '=', draft.id)
-    .executeTakeFirst();
-  if (standing && !supersedes(edit.body, standing)) return standingOf(draft.id, standing);
+export type EditQueue = (assessmentId: string, submission: Submission) => Promise<Accepted | Refusal>;
 
-  const body = edit.kind === 'deletion' ? null : JSON.stringify(edit.body);
-  const added = kind === 'entry' ? Number(body !== null) - Number(Boolean(standing?.body)) : 0;
-  if (draft.entryCount + added > LIMITS.entriesPerAssessment) throw new Refusal('entry_limit');
-  draft.entryCount += added;
-  draft.revision += 1;
-  const written = { body, updatedAt: edit.body.updatedAt, editedBy: actor.userId, revision: draft.revision };
-  await tx
-    .insertInto('records')
-    .values({ assessmentId: draft.id, kind, id: edit.id, firstRevision: draft.revision, ...written })
-    .onConflict((conflict) => conflict.columns(['id', 'kind', 'assessmentId']).doUpdateSet(written))
-    .execute();
-  return standingOf(draft.id, { kind, id: edit.id, ...written, editedByName: actor.displayName });
-};
+const isEdit = (edit: Edit | Refusal): edit is Edit => !(edit instanceof Refusal);
 
-const editDraft = <T>(
-  db: Db,
-  actor: Actor,
-  id: string,
-  edit: (tx: Db, draft: AssessmentRow) => Promise<T>,
-): Promise<T> =>
+const commit = (db: Db, id: string, submissions: Submission[]): Promise<(Accepted | Refusal)[]> =>
   inTransaction(db, async (tx) => {
-    const draft = permitted(actor, await lockAssessment(tx, id), 'member');
-    requireDraft(draft);
-    const result = await edit(tx, draft);
-    const { revision, entryCount } = draft;
-    await tx.updateTable('assessments').set({ revision, entryCount }).where('id', '=', id).execute();
-    return result;
+    const draft = orNotFound(await lockAssessment(tx, id));
+    const writer = await draftWriter(
+      tx,
+      draft,
+      submissions.flatMap(({ edits }) => edits.filter(isEdit)),
+    );
+    const results = submissions.map(({ actor, edits }) =>
+      orRefusal(() => {
+        requireDraft(permitted(actor, draft, 'member'));
+        return {
+          draft,
+          outcomes: edits.map((edit) => (isEdit(edit) ? orRefusal(() => writer.apply(actor, edit)) : edit)),
+        };
+      }),
+    );
+    await writer.store();
+    return results;
   });
+
+/** Single edits to one assessment would queue for its lock anyway, so they share a commit. A batch has its own. */
+export const createEditQueue = (db: Db): EditQueue => inGroups((id, submissions) => commit(db, id, submissions));
+
+const unlessRefused = <T>(result: T | Refusal | undefined): T => {
+  if (result instanceof Refusal) throw result;
+  return orNotFound(result);
+};
 
 /** The entry's own result. That of a category 3 entry which follows others comes with the whole assessment. */
 const withResult = (draft: AssessmentRow, entry: Entry): EntryReply => {
@@ -78,40 +58,28 @@ const withResult = (draft: AssessmentRow, entry: Entry): EntryReply => {
   return { ...entry, resultKg: (isAssessed(source, draft) && calculateLine(entry, source)?.kg) || '0' };
 };
 
-type Replies = {
-  entry: EntryReply | DeletedEntry;
-  deletion: EntryReply | DeletedEntry;
-  answer: Answer;
-  decision: Decision;
-};
+type Replies = Record<'entry' | 'deletion', EntryReply | DeletedEntry> & { answer: Answer; decision: Decision };
 
-export const saveEdit = <E extends Edit>(
-  { db }: Backend,
+export const saveEdit = async <E extends Edit>(
+  backend: Backend,
   actor: Actor,
   id: string,
   edit: E,
-): Promise<Replies[E['kind']]> =>
-  editDraft(db, actor, id, async (tx, draft) => {
-    const stands = await applyEdit(tx, draft, actor, edit);
-    return ('factorId' in stands ? withResult(draft, stands) : stands) as Replies[E['kind']];
-  });
+): Promise<Replies[E['kind']]> => {
+  const { draft, outcomes } = unlessRefused(await backend.editQueue(id, { actor, edits: [edit] }));
+  const stands = unlessRefused(outcomes[0]);
+  return ('factorId' in stands ? withResult(draft, stands) : stands) as Replies[E['kind']];
+};
 
 /** Each edit is parsed and judged alone, so that a refused one holds up no other. */
-export const saveEdits = (
-  { db }: Backend,
+export const saveEdits = async (
+  backend: Backend,
   actor: Actor,
   id: string,
-  edits: unknown[],
-): Promise<({ stands: Standing } | { error: Refusal })[]> =>
-  editDraft(db, actor, id, async (tx, draft) => {
-    const outcomes = [];
-    for (const edit of edits) {
-      try {
-        outcomes.push({ stands: await applyEdit(tx, draft, actor, parseOrRefuse(editSchema, edit, 'body')) });
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        outcomes.push({ error });
-      }
-    }
-    return outcomes;
-  });
+  unparsed: unknown[],
+): Promise<EditOutcome[]> => {
+  const edits = unparsed.map((edit) => orRefusal(() => parseOrRefuse(editSchema, edit, 'body')));
+  const [result] = await commit(backend.db, id, [{ actor, edits }]);
+  const { outcomes } = unlessRefused(result);
+  return outcomes.map((outcome) => (outcome instanceof Refusal ? { error: outcome.toJSON() } : { stands: outcome }));
+};

@@ -1,11 +1,22 @@
 import type { DeletedEntry, Entry } from '@footprint/core/contract/entries';
 import type { Answer, Decision } from '@footprint/core/contract/responses';
-import type { Db, RecordRow } from '../db/tables';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Db, RecordRow, Tables } from '../db/tables';
 
-type Authored = Pick<RecordRow, 'kind' | 'id' | 'body' | 'updatedAt' | 'editedBy'> & { editedByName: string | null };
+export type Authored = Pick<RecordRow, 'kind' | 'id' | 'body' | 'updatedAt' | 'editedBy'> & {
+  editedByName: string | null;
+};
 
 export type Standing = Entry | DeletedEntry | Answer | Decision;
 export type Records = { entries: (Entry | DeletedEntry)[]; answers: Answer[]; decisions: Decision[] };
+
+export const authoredRecords = (tx: Db): SelectQueryBuilder<Tables, 'records', Authored> =>
+  tx
+    .selectFrom('records')
+    .select(['kind', 'id', 'body', 'updatedAt', 'editedBy'])
+    .select((row) =>
+      row.selectFrom('users').select('displayName').whereRef('users.id', '=', 'editedBy').as('editedByName'),
+    );
 
 export const standingOf = (assessmentId: string, row: Authored): Standing => {
   const { kind, id, body, updatedAt, editedBy, editedByName } = row;
@@ -17,10 +28,7 @@ export const isLive = (entry: Entry | DeletedEntry): entry is Entry => !('delete
 
 /** What was written after revision `since`, deletions included, in the order in which it was first written. */
 export const recordsSince = async (tx: Db, assessmentId: string, since: number): Promise<Records> => {
-  const rows = await tx
-    .selectFrom('records')
-    .leftJoin('users', 'users.id', 'editedBy')
-    .select(['kind', 'records.id', 'body', 'updatedAt', 'editedBy', 'displayName as editedByName'])
+  const rows = await authoredRecords(tx)
     .where('assessmentId', '=', assessmentId)
     .where('revision', '>', since)
     .orderBy('firstRevision')

@@ -1,5 +1,6 @@
 import type { Role } from '@footprint/core/contract/accounts';
 import { DAY_MS, instantIn, now } from '../clock';
+import { inGroups } from '../db/inGroups';
 import type { Db } from '../db/tables';
 import { Refusal } from '../refusal';
 import type { Backend } from './backend';
@@ -19,15 +20,26 @@ export const startSession = async (tx: Db, userId: string): Promise<string> => {
   return token;
 };
 
-export const authenticate = async ({ db }: Backend, token: string): Promise<Actor> => {
+export type SessionFinder = (tokenHash: string) => Promise<(Actor & { expiresAt: string }) | undefined>;
+
+/** Every request needs its session, so those that arrive together share one query. Nothing is cached. */
+export const createSessionFinder = (db: Db): SessionFinder => {
+  const find = inGroups(async (_key, tokenHashes: string[]) => {
+    const sessions = await db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .leftJoin('memberships', 'memberships.userId', 'sessions.userId')
+      .select(['tokenHash', 'sessions.userId', 'expiresAt', 'displayName', 'orgId', 'role'])
+      .where('tokenHash', 'in', tokenHashes)
+      .execute();
+    return tokenHashes.map((tokenHash) => sessions.find((session) => session.tokenHash === tokenHash));
+  });
+  return (tokenHash) => find('sessions', tokenHash);
+};
+
+export const authenticate = async ({ db, findSession }: Backend, token: string): Promise<Actor> => {
   const tokenHash = sha256(token);
-  const session = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .leftJoin('memberships', 'memberships.userId', 'sessions.userId')
-    .select(['sessions.userId', 'expiresAt', 'displayName', 'orgId', 'role'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const session = await findSession(tokenHash);
   if (!session || session.expiresAt <= now()) throw new Refusal('unauthenticated');
   const { expiresAt, ...actor } = session;
   // Renewed at most once a day, so that reading does not mean writing.
@@ -38,7 +50,7 @@ export const authenticate = async ({ db }: Backend, token: string): Promise<Acto
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return { ...actor, tokenHash };
+  return actor;
 };
 
 export const endSession = async ({ db }: Backend, { tokenHash }: Actor): Promise<void> => {

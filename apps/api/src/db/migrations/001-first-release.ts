@@ -83,7 +83,7 @@ create table records (
   "editedBy" text not null,
   "revision" integer not null,
   "firstRevision" integer not null,
-  primary key ("id", "kind", "assessmentId")
+  primary key ("assessmentId", "id", "kind")
 );
 create index records_by_revision on records ("assessmentId", "revision");
 create table finals (
