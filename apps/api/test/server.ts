@@ -6,6 +6,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
+import { openDatabase } from '../src/db/open';
+import type { Db } from '../src/db/tables';
 import { startServer } from '../src/server';
 import type { Providers } from '../src/services/backend';
 import { readSettings } from '../src/settings';
@@ -34,6 +36,12 @@ export const createStorage = async () => {
   return { env, remove };
 };
 
+/** A connection of the test's own, to look at what is stored or to move a stored time. */
+export const withDatabase = async <T>(env: Record<string, string>, use: (db: Db) => Promise<T>) => {
+  const db = await openDatabase(readSettings(env));
+  return use(db).finally(() => db.destroy());
+};
+
 /** The real server on empty storage, inside this process. The API is at `${url}/api/v1`. */
 export const startApi = async (env: Record<string, string> = {}, providers?: Partial<Providers>) => {
   const storage = await createStorage();
@@ -43,7 +51,7 @@ export const startApi = async (env: Record<string, string> = {}, providers?: Par
     await server.stop();
     await storage.remove();
   };
-  return { url: server.url, settings, stop };
+  return { url: server.url, settings, env: storage.env, stop };
 };
 
 /** The built command as a process of its own, on the storage that `env` names. */
