@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 /**
  * Records where React runs a component, through the hook that it offers its developer tools: a card's test id,
- * `footer`, or `elsewhere`. Watching the DOM would miss a component that runs and draws the same thing. Call it before
+ * `footer`, or the text elsewhere. Watching the DOM would miss a component that runs and draws the same thing. Call it before
  * the page loads. The function that it returns gives the places since it was last called.
  */
 export const watchRedraws = async (page: Page) => {
@@ -17,14 +17,9 @@ export const watchRedraws = async (page: Page) => {
     const visit = (fiber) => {
       if (fiber.flags & PERFORMED_WORK) {
         const element = elementOf(fiber);
-        const inFooter =
-          !element?.querySelector('[data-testid^=card-]') && element?.querySelector('[data-testid=footer-figure]');
-        const footer =
-          inFooter || element?.closest('[aria-live]')?.parentElement?.querySelector('[data-testid=footer-figure]');
-        places.add(
-          element?.closest('[data-testid^=card-]')?.dataset.testid ??
-            (footer ? 'footer' : `elsewhere: ${element?.textContent.slice(0, 60)}`),
-        );
+        const footer = document.querySelector('[data-testid=footer-figure]')?.closest('[aria-live]')?.parentElement;
+        const card = element?.closest('[data-testid^=card-]')?.dataset.testid;
+        places.add(card ?? (footer?.contains(element) ? 'footer' : `elsewhere: ${element?.textContent.slice(0, 60)}`));
       }
       // React leaves the children of an untouched component as they were, old flags and all.
       if (fiber.child !== fiber.alternate?.child)
