@@ -1,7 +1,7 @@
 import type { Inventory } from '@footprint/core/contract/assessments';
 import type { Standing } from '@footprint/core/guidance/questions/progress';
 import type { Choice, Step } from '@footprint/core/guidance/questions/types';
-import { sourceOfCard } from '@footprint/core/guidance/selection';
+import { selectedCards, sourceOfCard } from '@footprint/core/guidance/selection';
 import { stepSourcesTexts as texts } from '@footprint/core/i18n/stepSources';
 import { useState, type ReactElement } from 'react';
 import { Chip } from '@/components/ui/Chip';
@@ -61,6 +61,8 @@ export const AfterYes = ({ inventory, standing }: Props): ReactElement => {
   const t = useTranslate();
   const { question, cardKeys } = standing;
   const names = cardKeys.flatMap((key) => sourceOfCard(inventory.assessment, key)?.name ?? []).map((name) => t(name));
+  const cards = selectedCards(inventory);
+  const suggested = cardKeys.every((key) => cards.get(key)?.some((entry) => entry.suggested));
   const waitsForFuel = names.length === 0 && question.category === 's3_cat03';
   return (
     <>
@@ -69,7 +71,9 @@ export const AfterYes = ({ inventory, standing }: Props): ReactElement => {
         <Row aria-live="polite">
           <Icon name="done" size={18} tone="accent" />
           <Txt variant="caption" tone="accent" grow>
-            {waitsForFuel ? t(texts.followsLater) : t(texts.added, { sources: names.join(' · ') })}
+            {waitsForFuel
+              ? t(texts.followsLater)
+              : t(suggested ? texts.addedBySuggest : texts.added, { sources: names.join(' · ') })}
           </Txt>
         </Row>
       )}

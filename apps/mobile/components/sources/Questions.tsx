@@ -4,7 +4,7 @@ import type { Inventory } from '@footprint/core/contract/assessments';
 import type { Standing } from '@footprint/core/guidance/questions/progress';
 import { questionGroups } from '@footprint/core/guidance/questions/questions';
 import { stepSourcesTexts as texts } from '@footprint/core/i18n/stepSources';
-import { Fragment, useRef, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Term } from '@/components/sheets/GlossarySheet';
 import { Button } from '@/components/ui/Button';
@@ -19,20 +19,14 @@ type Props = {
   inventory: Inventory;
   standings: Standing[];
   targetId?: string;
-  /** Called once, with where the target question lies in the scrolling content. */
+  /** Called with where the target question lies in the scrolling content. */
   onTargetAt: (y: number) => void;
 };
 
 export const Questions = ({ inventory, standings, targetId, onTargetAt }: Props): ReactElement => {
   const t = useTranslate();
   const locale = useLocale();
-  const reached = useRef<string>(undefined);
   const { assessment } = inventory;
-
-  const reach = (y: number): void => {
-    if (reached.current !== targetId) onTargetAt(y);
-    reached.current = targetId;
-  };
 
   return (
     <>
@@ -61,7 +55,7 @@ export const Questions = ({ inventory, standings, targetId, onTargetAt }: Props)
               <View
                 key={standing.question.id}
                 onLayout={
-                  standing.question.id === targetId ? ({ nativeEvent }) => reach(nativeEvent.layout.y) : undefined
+                  standing.question.id === targetId ? ({ nativeEvent }) => onTargetAt(nativeEvent.layout.y) : undefined
                 }
               >
                 <QuestionCard inventory={inventory} standing={standing} />

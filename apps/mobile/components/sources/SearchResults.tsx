@@ -25,7 +25,7 @@ export const SearchResults = ({ query, inventory }: Props): ReactElement => {
   return (
     <Panel gap="xs">
       {found.slice(0, MOST_SHOWN).map((source) => (
-        <SourceRow key={source.id} source={source} inventory={inventory} showScope />
+        <SourceRow key={source.id} source={source} inventory={inventory} showPlace />
       ))}
       {found.length > MOST_SHOWN && (
         <Txt variant="caption" tone="muted">

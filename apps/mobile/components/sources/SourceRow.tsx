@@ -1,12 +1,13 @@
 import { cardKey } from '@footprint/core/calculation/card';
 import type { Source } from '@footprint/core/catalog/types';
 import type { Inventory } from '@footprint/core/contract/assessments';
-import { categoryLabel } from '@footprint/core/guidance/checklist/checklist';
+import { categoryLabel, familyOf } from '@footprint/core/guidance/checklist/checklist';
 import { stepSourcesTexts as texts } from '@footprint/core/i18n/stepSources';
 import { scopeTexts } from '@footprint/core/i18n/terms';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GuideSheet } from '@/components/sheets/GuideSheet';
+import { Badge } from '@/components/ui/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { Column } from '@/components/ui/Column';
 import { IconButton } from '@/components/ui/IconButton';
@@ -17,9 +18,13 @@ import { useTranslate } from '@/store/language';
 import { space } from '@/theme';
 import { selectSources } from './selectSources';
 
-type Props = { source: Source; inventory: Inventory; showScope?: boolean };
+type Props = {
+  source: Source;
+  inventory: Inventory;
+  /** Names its scope and family, for a list that does not group them. */ showPlace?: boolean;
+};
 
-export const SourceRow = ({ source, inventory, showScope }: Props): ReactElement => {
+export const SourceRow = ({ source, inventory, showPlace }: Props): ReactElement => {
   const t = useTranslate();
   const [guiding, setGuiding] = useState(false);
   const { assessment, entries, footprint } = inventory;
@@ -27,9 +32,8 @@ export const SourceRow = ({ source, inventory, showScope }: Props): ReactElement
   const keys = footprint.cards.filter((card) => card.source.id === source.id).map(({ key }) => key);
   const ticked = keys.length > 0;
   const suggested = entries.some((entry) => entry.factorId === source.id && entry.suggested);
-  const detail = [showScope && t(scopeTexts[source.scope]), suggested && t(texts.suggested)]
-    .filter(Boolean)
-    .join(' · ');
+  const family = familyOf(source);
+  const place = family && `${t(scopeTexts[source.scope])} · ${t(family.name)}`;
 
   const toggle = (on: boolean, cards: string[]): void =>
     void selectSources(assessment.id, on ? { add: cards } : { remove: cards });
@@ -41,7 +45,8 @@ export const SourceRow = ({ source, inventory, showScope }: Props): ReactElement
           <ListRow
             role="checkbox"
             label={name}
-            detail={detail}
+            detail={showPlace ? place : undefined}
+            trailing={suggested && <Badge tone="accent" label={t(texts.suggested)} />}
             selected={ticked}
             onPress={() => toggle(!ticked, ticked ? keys : [source.id])}
           />

@@ -26,6 +26,7 @@ export const SourcesStep = ({ id, questionId }: Props): ReactElement => {
   const t = useTranslate();
   const scroll = useRef<ScrollView>(null);
   const [view, setView] = useState<(typeof VIEWS)[number]>('questions');
+  const [reached, setReached] = useState<string>();
   const inventory = useInventory(id, (whole) => whole);
   const suggest = useSuggest(inventory, () => setView('checklist'));
 
@@ -75,8 +76,11 @@ export const SourcesStep = ({ id, questionId }: Props): ReactElement => {
         <Questions
           inventory={inventory}
           standings={standings}
-          targetId={questionId}
-          onTargetAt={(y) => scroll.current?.scrollTo({ y, animated: false })}
+          targetId={questionId === reached ? undefined : questionId}
+          onTargetAt={(y) => {
+            scroll.current?.scrollTo({ y, animated: false });
+            setReached(questionId);
+          }}
         />
       ) : (
         <Checklist inventory={inventory} />

@@ -1,7 +1,6 @@
 import type { Inventory } from '@footprint/core/contract/assessments';
 import { suggestionSchema } from '@footprint/core/contract/documents';
 import { takeSuggestions } from '@footprint/core/guidance/questions/answering';
-import { sourceOfCard } from '@footprint/core/guidance/selection';
 import { errorTexts } from '@footprint/core/i18n/errors';
 import { stepSourcesTexts as texts } from '@footprint/core/i18n/stepSources';
 import { useMutation } from '@tanstack/react-query';
@@ -13,7 +12,7 @@ import { useTranslate } from '@/store/language';
 import type { Wash } from '@/theme';
 import { applyChange } from './selectSources';
 
-type Outcome = { tone: Wash; icon: IconName; title?: string; message: string };
+type Outcome = { tone: Wash; icon: IconName; message: string };
 type Suggest = { run: () => void; disabled: boolean; notice: Outcome | null };
 
 export const useSuggest = ({ assessment, organization }: Inventory, onTicked: () => void): Suggest => {
@@ -39,10 +38,9 @@ export const useSuggest = ({ assessment, organization }: Inventory, onTicked: ()
       return { tone: 'danger', icon: 'error', message: t(texts.suggestFailed, { cause }) };
     }
     if (!data) return null;
-    const names = data.add.flatMap(({ factorId }) => sourceOfCard(assessment, factorId)?.name ?? []);
-    if (names.length === 0) return { tone: 'accent', icon: 'suggest', message: t(texts.nothingToSuggest) };
-    const title = t(texts.suggestedCount, { count: names.length });
-    return { tone: 'accent', icon: 'suggest', title, message: names.map((name) => t(name)).join(' · ') };
+    const count = data.add.length;
+    const message = count > 0 ? t(texts.suggestedCount, { count }) : t(texts.nothingToSuggest);
+    return { tone: 'accent', icon: 'suggest', message };
   };
 
   return { run: mutate, disabled: !online || isPending, notice: notice() };

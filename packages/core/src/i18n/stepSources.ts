@@ -18,8 +18,9 @@ export const stepSourcesTexts = defineTexts({
   no: { en: 'No', th: 'ไม่' },
   unsure: { en: 'Not sure', th: 'ไม่แน่ใจ' },
   remindLater: { en: 'We’ll remind you at Review.', th: 'แอปจะเตือนอีกครั้งในขั้นสรุปผล' },
-  more: { en: 'More…', th: 'อื่น ๆ…' },
+  more: { en: 'More…', th: 'ดูเพิ่ม…' },
   added: { en: 'Added: %{sources}', th: 'เพิ่มแล้ว: %{sources}' },
+  addedBySuggest: { en: 'Suggested, so please check: %{sources}', th: 'แอปแนะนำให้ กรุณาตรวจว่ามีจริง: %{sources}' },
   followsLater: {
     en: 'It will be added with the fuel and electricity that you choose.',
     th: 'จะเพิ่มให้เองตามเชื้อเพลิงและไฟฟ้าที่เลือก',
@@ -56,7 +57,7 @@ export const stepSourcesTexts = defineTexts({
   whatFor: { en: 'What is it for?', th: 'ใช้กับอะไร' },
   aboutSource: { en: 'About %{source}', th: 'เกี่ยวกับ %{source}' },
 
-  suggested: { en: 'Suggested', th: 'แอปแนะนำ' },
+  suggested: { en: 'Suggested', th: 'แนะนำ' },
   suggestedCount: {
     en: {
       one: 'Ticked 1 source that organizations like yours usually have. Untick it if you don’t.',

@@ -100,8 +100,8 @@ export const FAMILIES: Family[] = [
   family(
     'commute',
     /^(travel_|bus_local|metro|homeworking)/,
-    'Staff’s cars, buses and commuting',
-    'การเดินทางของพนักงาน',
+    'Staff’s own cars and commuting',
+    'รถส่วนตัวและการเดินทางของพนักงาน',
     'commute employee mileage มาทำงาน รถส่วนตัว ค่าเดินทาง',
   ),
   family(
@@ -138,9 +138,9 @@ export const FAMILIES: Family[] = [
   family(
     'freight',
     /^(freight_|delivery_|spend_(courier|warehousing))/,
-    'Deliveries and freight',
-    'การขนส่งสินค้า',
-    'delivery shipping transport logistics lorry ค่าขนส่ง ส่งของ รถรับจ้าง',
+    'Deliveries by others',
+    'การขนส่งโดยผู้อื่น',
+    'delivery freight shipping transport logistics lorry ค่าขนส่ง ขนส่งสินค้า ส่งของ รถรับจ้าง',
   ),
   family(
     'building',

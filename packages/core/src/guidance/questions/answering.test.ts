@@ -166,6 +166,12 @@ describe('suggestions', () => {
     expect(interview([], { scopeMode: '12' }).suggest(['paper_office', 'electricity_upstream']).add).toEqual([]);
   });
 
+  it('make category 3 follow the fuel that was already chosen, and nothing that was not', () => {
+    const step = interview([DIESEL]);
+    step.suggest(['electricity_upstream']);
+    expect(step.keys()).toEqual(['diesel_b7_road', 'upstream_diesel']);
+  });
+
   it('respect a No, and a variant that she chose herself', () => {
     const step = interview();
     step.answer('vehicles', 'no');

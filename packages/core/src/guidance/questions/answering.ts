@@ -5,6 +5,7 @@ import type { AnswerInput } from '../../contract/responses';
 import {
   changeSelection,
   holdsWork,
+  isUpstreamCard,
   selectedCards,
   upstreamOf,
   type Selection,
@@ -78,5 +79,9 @@ export const takeSuggestions = (selection: Selection, factorIds: string[]): Sele
     const [home] = questionsOffering(id);
     return !settled.some(({ question }) => question === home);
   });
-  return changeSelection(selection, { add: fitting, suggested: true });
+  const direct = fitting.filter((id) => !isUpstreamCard(assessment, id));
+  // Category 3 is suggested as a whole, and follows what is really selected.
+  const followers =
+    direct.length < fitting.length ? upstreamOf(assessment, [...selectedCards(selection).keys(), ...direct]) : [];
+  return changeSelection(selection, { add: [...direct, ...followers], suggested: true });
 };

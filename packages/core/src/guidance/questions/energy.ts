@@ -152,7 +152,7 @@ export const vehicles: Question = {
             card('gasoline_road_catalyst', 'Gasoline with no ethanol', 'เบนซิน (ไม่ใช่แก๊สโซฮอล์)', RARE),
             card('gasoline_road_uncontrolled', 'Gasoline, no catalytic converter', 'เบนซิน รถไม่มีเครื่องฟอกไอเสีย', RARE),
             card('diesel_road', 'Diesel with no biodiesel', 'ดีเซลไม่ผสมไบโอดีเซล', RARE),
-            option('electric', 'They are electric', 'เป็นรถไฟฟ้า', {
+            option('electric', 'They are electric', 'รถไฟฟ้า (EV)', {
               note: {
                 en: 'Charging at your premises is already on your electricity bill. Add public charging to Electricity as one more bill.',
                 th: 'ไฟที่ชาร์จในที่ทำงานอยู่ในบิลค่าไฟแล้ว ถ้าชาร์จที่สถานี ให้เพิ่มเป็นอีกหนึ่งบิลในไฟฟ้า',
