@@ -125,6 +125,13 @@ it('fixes the organization’s details: headcount and country at creation, the n
   expect(await other.ok('GET', (await newDraft(other)).path)).toMatchObject({ employeeCount: 900, country: 'VN' });
 });
 
+it('stores what was left out, in both languages', async () => {
+  const { path } = await newFinalized(owner, undefined, { scopeMode: '12' });
+  const { en, th } = (await owner.ok('GET', `${path}/changes`)).final.exclusions;
+  expect(en.at(-1)).toMatchObject({ scope: 3, reason: expect.stringContaining('Scopes 1 and 2 only') });
+  expect(th.at(-1)).toMatchObject({ scope: 3, reason: expect.stringContaining('เฉพาะขอบเขตที่ 1 และ 2') });
+});
+
 it('stores the last comparable period and the base year with the result', async () => {
   const other = await newOwner(api.url);
   const year = (n: number) =>

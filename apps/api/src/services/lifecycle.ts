@@ -1,6 +1,6 @@
-import type { Assessment, FinalRecord } from '@footprint/core/contract/assessments';
+import type { Assessment } from '@footprint/core/contract/assessments';
 import { finalizeBlocker } from '@footprint/core/contract/status';
-import { findingsOf } from '@footprint/core/guidance/checks/findings';
+import { buildFinalRecord } from '@footprint/core/guidance/finalRecord';
 import { now } from '../clock';
 import { inTransaction } from '../db/transactions';
 import { Refusal } from '../refusal';
@@ -11,7 +11,6 @@ import { readAssessment } from './reading';
 import type { Actor } from './sessions';
 import { changeStatus, requireDraft } from './writeRules';
 
-/** Stores the whole result, so that no later catalog, rule or rename changes it. */
 export const finalize = ({ db }: Backend, actor: Actor, id: string, reviewedRevision: number): Promise<Assessment> =>
   inTransaction(db, async (tx) => {
     const row = permitted(actor, await lockAssessment(tx, id), 'owner');
@@ -23,16 +22,8 @@ export const finalize = ({ db }: Backend, actor: Actor, id: string, reviewedRevi
       const factorIds = [...new Set(blocker.cards.map((card) => card.source.id))];
       throw new Refusal(blocker.code, { factorIds, entryIds: blocker.entryIds });
     }
-    const { footprint, organization, previous, baseYear } = inventory;
-    const record: FinalRecord = {
-      footprint,
-      findings: findingsOf(inventory),
-      organization,
-      previous,
-      baseYear,
-      finalizedByName: actor.displayName,
-    };
-    const { cards, ...totals } = footprint;
+    const record = buildFinalRecord(inventory, actor.displayName);
+    const { cards, ...totals } = inventory.footprint;
     await tx
       .insertInto('finals')
       .values({ assessmentId: id, totals: JSON.stringify(totals), record: JSON.stringify(record) })

@@ -1,12 +1,13 @@
 import * as z from 'zod/mini';
 import { periodProblem } from '../calculation/dates';
 import { SCOPE_MODES, type Footprint } from '../calculation/footprint';
-import { countryField, employeeCountField, sectorField } from './accounts';
+import { countryField, employeeCountField, localeField, sectorField } from './accounts';
 import { documentSchema, type Document } from './documents';
-import { authorFields, entryReplySchema, type Entry } from './entries';
+import { authorFields, categoryField, entryReplySchema, type Entry } from './entries';
 import { dateField, keyField, noteField, rule, stampField, titleField } from './fields';
 import { answerSchema, decisionSchema, findingSchema, type Answer, type Decision } from './responses';
 
+const scopeField = z.literal([1, 2, 3]);
 const boundaryField = z.enum(['operational', 'financial']);
 
 const stepOneFields = {
@@ -72,7 +73,7 @@ export const periodResultSchema = z.object({
     z.object({
       key: z.string(),
       factorId: z.string(),
-      scope: z.literal([1, 2, 3]),
+      scope: scopeField,
       counted: z.boolean(),
       name: z.object({ en: z.string(), th: z.string() }),
       baseQuantity: z.string(),
@@ -83,10 +84,18 @@ export const periodResultSchema = z.object({
 
 const reporterSchema = z.object({ name: z.string(), sector: sectorField });
 
+const exclusionSchema = z.object({
+  scope: scopeField,
+  category: z.nullable(categoryField),
+  subject: z.string(),
+  reason: z.string(),
+});
+
 /** What finalizing stores. Nothing later changes it. */
 export const finalRecordSchema = z.object({
   footprint: z.custom<Footprint>((footprint) => footprint instanceof Object && 'cards' in footprint),
   findings: z.array(findingSchema),
+  exclusions: z.record(localeField, z.array(exclusionSchema)),
   organization: reporterSchema,
   previous: z.nullable(periodResultSchema),
   baseYear: z.nullable(periodResultSchema),

@@ -17,7 +17,7 @@ import {
 } from './fields';
 
 export const unitField = z.enum(Object.keys(unitTexts) as [UnitId], problem('unit_not_allowed'));
-const categoryField = z.enum(CATEGORIES as [Category], problem('category_not_allowed'));
+export const categoryField = z.enum(CATEGORIES as [Category], problem('category_not_allowed'));
 
 /** A category's id, or a Scope 3 category's number. */
 const categoryInputField = z.pipe(
