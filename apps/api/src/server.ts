@@ -8,11 +8,11 @@ import { openDatabase } from './db/open';
 import { attemptsSettled } from './services/attempts';
 import { createBackend, type Providers } from './services/backend';
 import { startUpkeep } from './services/upkeep';
-import { StartupError, type Settings } from './settings';
+import { filesFolder, StartupError, type Settings } from './settings';
 
 const SHUTDOWN_GRACE_MS = 10_000;
 
-export type RunningServer = { url: string; stop: () => Promise<void> };
+type RunningServer = { url: string; stop: () => Promise<void> };
 
 const blame =
   (what: string) =>
@@ -52,7 +52,7 @@ export const startServer = async (
   settings: Settings,
   options: AppOptions & { providers?: Partial<Providers> } = {},
 ): Promise<RunningServer> => {
-  await mkdir(settings.DATA_DIR, { recursive: true, mode: 0o700 }).catch(blame('Cannot use DATA_DIR'));
+  await mkdir(filesFolder(settings), { recursive: true, mode: 0o700 }).catch(blame('Cannot use DATA_DIR'));
   const db = await openDatabase(settings).catch(
     blame(`Cannot open the database ${settings.DATABASE_URL ? 'at DATABASE_URL' : 'in DATA_DIR'}`),
   );

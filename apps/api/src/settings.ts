@@ -1,4 +1,5 @@
 import { isIP } from 'node:net';
+import { join } from 'node:path';
 import * as z from 'zod/mini';
 
 /** A mistake of the operator's, told in one line with no stack. */
@@ -45,6 +46,8 @@ const settingsSchema = z.object({
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+export const filesFolder = ({ DATA_DIR }: Pick<Settings, 'DATA_DIR'>): string => join(DATA_DIR, 'files');
 
 const MEANINGS: Record<keyof Settings, string> = {
   PORT: 'Port to listen on; 0 picks a free one',

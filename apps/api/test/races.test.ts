@@ -11,9 +11,10 @@ import {
   PAID,
   PASSWORD,
   signUp,
+  stepOne,
 } from './client';
 import { createStorage, spawnApi, withDatabase } from './server';
-import { latestMail, tally, times, tokenIn } from './support';
+import { everythingStored, latestMail, tally, times, tokenIn } from './support';
 
 // Two processes share one database and one DATA_DIR. On PostgreSQL they also race to migrate it.
 let storage, servers, owner;
@@ -115,6 +116,24 @@ it('pay against cancel, and order against reopen: the status always agrees with 
       [200, 409, 'offset_pending'],
       [409, 200, 'draft'],
     ]).toContainEqual([ordered.status, reopened.status, (await owner.ok('GET', other.path)).status]);
+  }
+});
+
+it('deleting the organization against writes to it: no call fails on the server, and nothing is left', async () => {
+  for (let round = 0; round < 4; round++) {
+    const doomed = await newOwner(servers[0].url);
+    const [draft, guest] = [await newDraft(doomed), await signUp(servers[1].url)];
+    const { code } = await doomed.ok('POST', '/invites');
+    const other = via(1, doomed);
+    const replies = await Promise.all([
+      other.send('PUT', `${draft.path}/entries/${randomUUID()}`, electricity('1')),
+      other.send('PUT', `/assessments/${randomUUID()}`, stepOne()),
+      doomed.send('DELETE', `/orgs/${doomed.orgId}`),
+      other.send('POST', '/invites'),
+      guest.send('POST', `/invites/${code}/join`),
+    ]);
+    expect(replies.map(outcomeOf).filter((outcome) => outcome >= '500')).toEqual([]);
+    expect(await everythingStored(storage.env)).not.toMatch(new RegExp(`${doomed.orgId}|${draft.id}`));
   }
 });
 

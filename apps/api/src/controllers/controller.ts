@@ -6,7 +6,7 @@ import type { Backend } from '../services/backend';
 import type { Actor } from '../services/sessions';
 
 /** What a call takes and gives. Parsing, the reply's type and the OpenAPI description all come from it. */
-export type Signature = {
+type Signature = {
   summary: string;
   params?: z.ZodMiniObject;
   query?: z.ZodMiniObject;

@@ -6,8 +6,6 @@ import type { Db } from './tables';
 
 const MIGRATIONS = { '001-first-release': firstRelease };
 
-export const SQLITE_FILE = 'footprint.db';
-
 /** Connects and migrates. Only the engine in use is loaded. */
 export const openDatabase = async ({
   DATABASE_URL,
@@ -15,7 +13,7 @@ export const openDatabase = async ({
 }: Pick<Settings, 'DATABASE_URL' | 'DATA_DIR'>): Promise<Db> => {
   const dialect = DATABASE_URL
     ? (await import('./postgres')).postgresDialect(DATABASE_URL)
-    : (await import('./sqlite')).sqliteDialect(join(DATA_DIR, SQLITE_FILE));
+    : (await import('./sqlite')).sqliteDialect(join(DATA_DIR, 'footprint.db'));
   const db: Db = new Kysely({ dialect });
   const { error } = await new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } }).migrateToLatest();
   if (error) throw error;

@@ -7,7 +7,7 @@ import { fixedRecognizer } from '../providers/recognition/fixedRecognizer';
 import { createLocalRecognizer } from '../providers/recognition/localRecognizer';
 import type { Recognizer } from '../providers/recognition/recognizer';
 import { fixedSuggester, tableSuggester, type Suggester } from '../providers/suggestion';
-import type { Settings } from '../settings';
+import { filesFolder, type Settings } from '../settings';
 import type { CertificateRenderer } from './certificates';
 import { DraftTotals } from './draftTotals';
 import { createEditQueue, type EditQueue } from './edits';
@@ -32,7 +32,7 @@ export type Backend = Providers & {
 };
 
 const providersFor = ({ DATA_DIR, SMTP_URL, MAIL_FROM, PUBLIC_URL, AI_PROVIDER }: Backend['settings']): Providers => ({
-  files: folderStore(join(DATA_DIR, 'files')),
+  files: folderStore(filesFolder({ DATA_DIR })),
   mailer: SMTP_URL
     ? smtpMailer(SMTP_URL, MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`)
     : outboxMailer(folderStore(join(DATA_DIR, 'outbox'))),

@@ -1,11 +1,6 @@
-import type { Inventory } from '@footprint/core/contract/assessments';
-import {
-  certificateKindsOf,
-  type Certificate,
-  type CertificateKind,
-  type OffsetOrder,
-} from '@footprint/core/contract/offsets';
+import { certificateKindsOf, type Certificate, type CertificateKind } from '@footprint/core/contract/offsets';
 import { LOCALES, type Locale } from '@footprint/core/i18n/text';
+import type { CertificateFacts } from '@footprint/core/report/certificate';
 import { randomUUID } from 'node:crypto';
 import { now } from '../clock';
 import type { AssessmentRow, CertificateRow, Db, OrderRow } from '../db/tables';
@@ -21,11 +16,7 @@ import { orderOf, orderRow } from './orders';
 import { newCode } from './secrets';
 import type { Actor } from './sessions';
 
-export type CertificateRenderer = (
-  kind: CertificateKind,
-  locale: Locale,
-  facts: { inventory: Inventory; order: OffsetOrder; number: string; issuedAt: string; test: boolean },
-) => Promise<Buffer>;
+export type CertificateRenderer = (kind: CertificateKind, locale: Locale, facts: CertificateFacts) => Promise<Buffer>;
 
 /** Each language's PDF is a file under this key. */
 const keyOf = ({ orgId, id }: AssessmentRow, kind: CertificateKind): string => `${orgId}/${id}/certificate/${kind}`;

@@ -66,7 +66,7 @@ export const inviteCodeField = z.string().check(
   z.regex(/^[A-Z\d]{8}$/, problem('invite_code')),
 );
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.string(),
   email: z.string(),
   displayName: z.string(),

@@ -54,7 +54,7 @@ export const assessmentSchema = z.object({
 });
 
 /** Another period's result, cut down to what a comparison needs. */
-export const periodResultSchema = z.object({
+const periodResultSchema = z.object({
   ...z.pick(assessmentSchema, {
     id: true,
     title: true,

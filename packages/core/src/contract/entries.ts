@@ -28,14 +28,14 @@ const categoryInputField = z.pipe(
   categoryField,
 );
 
-export const ownFactorSchema = z.object({
+const ownFactorSchema = z.object({
   kgCO2ePerBaseUnit: ownFactorField,
   source: nameField,
   biogenicKgPerBaseUnit: z.optional(ownFactorField),
 });
 
 /** How a calculator reached the quantity. The inputs are kept, so the report words them in either language. */
-export const workingSchema = z.object({
+const workingSchema = z.object({
   calculator: keyField,
   inputs: z
     .record(keyField, labelField)

@@ -48,6 +48,5 @@ export const findingSchema = z.object({
 
 export type AnswerInput = z.infer<typeof answerInputSchema>;
 export type Answer = z.infer<typeof answerSchema>;
-export type DecisionInput = z.infer<typeof decisionInputSchema>;
 export type Decision = z.infer<typeof decisionSchema>;
 export type Finding = z.infer<typeof findingSchema>;

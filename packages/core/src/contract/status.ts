@@ -40,7 +40,7 @@ export const hasSource = ({ cards }: Pick<Footprint, 'cards'>): boolean =>
 export const isStranded = ({ from, to, quantity }: Pick<Entry, 'from' | 'to' | 'quantity'>, period: Period): boolean =>
   quantity !== null && from !== null && to !== null && (from < period.periodStart || to > period.periodEnd);
 
-export type Blocker = {
+type Blocker = {
   code: 'no_sources' | 'empty_sources' | 'entries_outside_period';
   cards: Card[];
   entryIds: string[];

@@ -27,7 +27,7 @@ export const MAX_EDITS_PER_BATCH = 250;
 export const editBatchSchema = z.object({ edits: z.array(z.unknown()).check(z.maxLength(MAX_EDITS_PER_BATCH)) });
 
 /** The version that stands after an edit, whether or not it won; or why the edit was refused. */
-export const editOutcomeSchema = z.union([
+const editOutcomeSchema = z.union([
   z.object({ stands: z.union([deletedEntrySchema, entrySchema, answerSchema, decisionSchema]) }),
   z.object({ error: errorSchema }),
 ]);
