@@ -9,6 +9,7 @@ import { useLaunch } from '@/components/shell/useLaunch';
 import { SlowCallSpinner } from '@/components/sync/SlowCallSpinner';
 import { useGate } from '@/store/gate';
 import { queryClient } from '@/store/queries';
+import { useUploadQueue } from '@/store/uploads';
 import { colors } from '@/theme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -20,6 +21,7 @@ const RootLayout = (): ReactElement | null => {
   const covered = useCovered();
   const gate = useGate();
   useOfflineExports(ready && gate === '/');
+  useUploadQueue();
   if (!ready) return null;
   return (
     <QueryClientProvider client={queryClient}>

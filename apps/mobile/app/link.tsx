@@ -9,7 +9,6 @@ import { WelcomeScreen } from '@/components/account/WelcomeScreen';
 import { FailureNotice } from '@/components/states/FailureNotice';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { TextLink } from '@/components/ui/TextLink';
 import { Txt } from '@/components/ui/Txt';
 import { useGate } from '@/store/gate';
 import { useTranslate } from '@/store/language';
@@ -34,7 +33,7 @@ const SignInLink = (): ReactElement => {
   if (redeem.isSuccess) {
     const closeSheet = (): void => setSettingPassword(false);
     return (
-      <WelcomeScreen title={t(texts.offerTitle)} below={<TextLink centered label={t(texts.notNow)} onPress={moveOn} />}>
+      <WelcomeScreen title={t(texts.offerTitle)} aside={{ label: t(texts.notNow), onPress: moveOn }}>
         <Txt>{t(texts.offer)}</Txt>
         <Button label={t(settingsTexts.setPassword)} onPress={() => setSettingPassword(true)} />
         {settingPassword && <PasswordSheet hasPassword={false} onSaved={closeSheet} onClose={closeSheet} />}
@@ -45,7 +44,7 @@ const SignInLink = (): ReactElement => {
   return (
     <WelcomeScreen
       title={t(texts.linkTitle)}
-      below={<TextLink centered label={t(user ? texts.notNow : texts.backToSignIn)} onPress={moveOn} />}
+      aside={{ label: t(user ? texts.notNow : texts.backToSignIn), onPress: moveOn }}
     >
       {user && redeem.isIdle && <Txt>{t(texts.linkReplaces, { email: user.email })}</Txt>}
       <FailureNotice error={redeem.error} />

@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, type TextStyle } from 'react-native';
 
 export const fonts = { regular: 'PlexThai-Regular', semibold: 'PlexThai-SemiBold', bold: 'PlexThai-Bold' } as const;
 
@@ -7,6 +7,9 @@ const LINE_HEIGHT = 1.6;
 
 // Phones scale points by the user's text size. Browsers do so only for rem.
 const scalable = (points: number): number => (Platform.OS === 'web' ? `${points / 16}rem` : points) as number;
+
+/** A width that grows with the user's text size. */
+export const textWidth = (points: number): number => scalable(points * PixelRatio.getFontScale());
 
 const face = (points: number, fontFamily: string): TextStyle => ({
   fontFamily,

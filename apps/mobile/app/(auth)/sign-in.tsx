@@ -11,7 +11,6 @@ import { FailureNotice } from '@/components/states/FailureNotice';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Divider';
 import { Notice } from '@/components/ui/Notice';
-import { TextLink } from '@/components/ui/TextLink';
 import { Txt } from '@/components/ui/Txt';
 import { useTranslate } from '@/store/language';
 import { requestLink, signIn, useSession } from '@/store/session';
@@ -30,10 +29,7 @@ const SignIn = (): ReactElement => {
   };
 
   return (
-    <WelcomeScreen
-      title={t(texts.signIn)}
-      below={<TextLink centered label={t(texts.toSignUp)} onPress={() => router.push('/sign-up')} />}
-    >
+    <WelcomeScreen title={t(texts.signIn)} aside={{ label: t(texts.toSignUp), onPress: () => router.push('/sign-up') }}>
       {!!expiredEmail && <Notice tone="warning" icon="lock" message={t(errorTexts.unauthenticated)} />}
       <FormText
         control={form.control}

@@ -7,7 +7,6 @@ import { FormText } from '@/components/forms/FormText';
 import { useApiForm } from '@/components/forms/useApiForm';
 import { FailureNotice } from '@/components/states/FailureNotice';
 import { Button } from '@/components/ui/Button';
-import { TextLink } from '@/components/ui/TextLink';
 import { useTranslate } from '@/store/language';
 import { signUp } from '@/store/session';
 
@@ -21,7 +20,7 @@ const SignUp = (): ReactElement => {
   return (
     <WelcomeScreen
       title={t(texts.signUpTitle)}
-      below={<TextLink centered label={t(texts.toSignIn)} onPress={() => router.dismissTo('/sign-in')} />}
+      aside={{ label: t(texts.toSignIn), onPress: () => router.dismissTo('/sign-in') }}
     >
       <FormText
         control={control}

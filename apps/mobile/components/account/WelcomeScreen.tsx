@@ -7,15 +7,16 @@ import { Column } from '@/components/ui/Column';
 import { IconChip } from '@/components/ui/IconChip';
 import { Panel } from '@/components/ui/Panel';
 import { Row } from '@/components/ui/Row';
+import { TextLink } from '@/components/ui/TextLink';
 import { Txt } from '@/components/ui/Txt';
 import { useTranslate } from '@/store/language';
 import { space } from '@/theme';
 import { LanguageToggle } from './LanguageToggle';
 
-type Props = { title: string; children: ReactNode; below?: ReactNode };
+type Props = { title: string; aside: { label: string; onPress: () => void }; children: ReactNode };
 
-/** The frame of every screen before signing in. */
-export const WelcomeScreen = ({ title, children, below }: Props): ReactElement => {
+/** The frame of every screen before signing in. `aside` is the other way to go, kept in view on a small phone. */
+export const WelcomeScreen = ({ title, aside, children }: Props): ReactElement => {
   const t = useTranslate();
   return (
     <Screen>
@@ -29,12 +30,14 @@ export const WelcomeScreen = ({ title, children, below }: Props): ReactElement =
           <Txt tone="muted">{t(signInTexts.tagline)}</Txt>
         </Column>
         <Panel>
-          <Txt variant="heading" role="heading">
-            {title}
-          </Txt>
+          <Row wrap spread>
+            <Txt variant="heading" role="heading">
+              {title}
+            </Txt>
+            <TextLink {...aside} />
+          </Row>
           {children}
         </Panel>
-        {below}
       </Column>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { problemTexts } from '@footprint/core/i18n/errors';
 import { useState, type ReactElement } from 'react';
 import { CalendarSheet } from '@/components/sheets/CalendarSheet';
 import { useLocale, useTranslate } from '@/store/language';
+import { textWidth } from '@/theme';
 import type { FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -24,7 +25,7 @@ const dateIn = (text: string): IsoDate | null => {
   return reading.kind === 'value' ? reading.value : null;
 };
 
-export const DateField = ({ value, onChange, near, error, ...rest }: Props): ReactElement => {
+export const DateField = ({ value, onChange, near, error, style, ...rest }: Props): ReactElement => {
   const t = useTranslate();
   const locale = useLocale();
   const [picking, setPicking] = useState(false);
@@ -59,6 +60,7 @@ export const DateField = ({ value, onChange, near, error, ...rest }: Props): Rea
         placeholder={t(commonTexts.dateExample)}
         value={typed ?? (held === null ? '' : formatDate(held, locale))}
         error={refusal === false ? error : refusal}
+        style={[style, { minWidth: textWidth(160) }]}
         onChangeText={type}
         onFocus={() => setFocused(true)}
         onBlur={leave}

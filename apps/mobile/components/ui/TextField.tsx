@@ -26,7 +26,11 @@ export const TextField = (props: TextFieldProps): ReactElement => {
     <Field {...{ label, hideLabel, hint, error, style, noteId }}>
       <View style={styles.line}>
         <View style={[fieldStyles.box, styles.box, focused && fieldStyles.focused, !!error && fieldStyles.refused]}>
-          {icon && <Icon name={icon} tone="muted" />}
+          {icon && (
+            <View style={styles.icon}>
+              <Icon name={icon} tone="muted" />
+            </View>
+          )}
           <TextInput
             aria-label={label}
             aria-invalid={!!error}
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  icon: { marginRight: space.xs },
   multiline: { minHeight: 104, textAlignVertical: 'top', fontFamily: fonts.regular },
   empty: { fontFamily: fonts.regular },
   suffix: { maxWidth: '50%', paddingLeft: space.xs, paddingRight: space.md },
