@@ -199,3 +199,17 @@ test('an assessment made offline outlives a pull and a refresh that come before 
   await owner.sync();
   expect([owner.inventory(id).assessment, noticesOf(owner)]).toMatchObject([{ revision: 2, totalKg: '50' }, []]);
 });
+
+test('when the server goes back to a backup, the device follows it and keeps its unsent edits', async () => {
+  const { owner, ownerClient, id, entryId } = await team();
+  const backup = await ownerClient.ok('GET', `/assessments/${id}/changes?since=0`);
+  owner.type(id, entryId, '120');
+  owner.editor.addEntries(id, [kwh('5')]);
+  await owner.sync();
+  owner.editor.addEntries(id, [kwh('7')]);
+  owner.link = async () => ({ data: backup, headers: {} });
+  await owner.device.pull(id);
+  expect(owner.quantities(id)).toEqual(['100', '7']);
+  await owner.restart();
+  expect(owner.quantities(id)).toEqual(['100', '7']);
+});

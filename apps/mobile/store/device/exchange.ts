@@ -50,12 +50,17 @@ export class Exchange {
   async pull(id: string): Promise<void> {
     const known = this.workspace.views.get(id)?.replica;
     try {
-      const changes = await this.server.changes(id, known?.pulledRevision ?? 0);
+      const since = known?.pulledRevision ?? 0;
+      let changes = await this.server.changes(id, since);
+      // A revision goes back only when the server was restored from a backup. The copy here then starts over.
+      const restored = changes.assessment.revision < since;
+      if (restored) changes = await this.server.changes(id, 0);
       const { replica } = this.workspace.viewOf(id);
+      const cleared = restored ? replica.clear() : [];
       const targets = replica.apply(changes);
       if (!targets) return;
       this.workspace.cache.save(replica);
-      this.workspace.show(id, targets);
+      this.workspace.show(id, [...cleared, ...targets]);
       this.workspace.compare();
     } catch (error) {
       if (!isRefusal(error)) throw error;

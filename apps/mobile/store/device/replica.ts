@@ -26,6 +26,14 @@ export class Replica {
     });
   }
 
+  /** Forgets every version, and returns their targets. */
+  clear(): string[] {
+    const targets = [...this.versions.keys()];
+    this.versions.clear();
+    this.pulledRevision = null;
+    return targets;
+  }
+
   /** Returns the targets that changed, or null if nothing did. */
   apply({ assessment, entries, answers, decisions, documents, final }: Changes): string[] | null {
     const sameDocuments = saysTheSame({ documents }, this);
