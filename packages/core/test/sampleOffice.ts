@@ -2,7 +2,7 @@ import { wholeMonth } from '../src/calculation/dates';
 import { sourcesFor } from '../src/catalog/catalog';
 import { findCalculator } from '../src/guidance/calculators/calculators';
 import { evaluate } from '../src/guidance/calculators/evaluate';
-import { findingsOf } from '../src/guidance/checks/findings';
+import { buildFinalRecord } from '../src/guidance/finalRecord';
 import { entryOf, inventoryOf } from './inventory';
 
 const { assessment } = inventoryOf([]);
@@ -65,9 +65,7 @@ export const officeAnswers = [
 
 /** The inventory as finalizing leaves it, with its record through JSON as the server stores it. */
 export const finalized = (draft) => {
-  const { footprint, organization, previous, baseYear } = draft;
-  const record = { footprint, organization, previous, baseYear, findings: findingsOf(draft), finalizedByName: 'Owner' };
-  const final = JSON.parse(JSON.stringify(record));
+  const final = JSON.parse(JSON.stringify(buildFinalRecord(draft, 'Owner')));
   const assessment = { ...draft.assessment, status: 'finalized', finalizedAt: '2027-01-05T03:30:00.000Z' };
   return { ...draft, assessment, footprint: final.footprint, final };
 };

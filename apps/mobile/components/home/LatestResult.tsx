@@ -20,6 +20,9 @@ import { space } from '@/theme';
 
 type Props = { assessment: Assessment; earlier: readonly Assessment[] };
 
+// A longer figure would not fit a small phone.
+const HERO_CHARACTERS = 9;
+
 const Progress = ({ assessment, earlier }: Props): ReactElement | null => {
   const t = useTranslate();
   const locale = useLocale();
@@ -39,6 +42,7 @@ export const LatestResult = ({ assessment, earlier }: Props): ReactElement => {
   const t = useTranslate();
   const locale = useLocale();
   const draft = assessment.status === 'draft';
+  const tonnes = formatTonnes(assessment.totalKg);
   const open = (): void => router.push(`/assessment/${assessment.id}`);
   const figures = (
     <>
@@ -49,10 +53,10 @@ export const LatestResult = ({ assessment, earlier }: Props): ReactElement => {
         <StatusBadge status={assessment.status} />
       </Row>
       <Row>
-        <Txt variant="hero" grow>
-          {formatTonnes(assessment.totalKg)}
-          <Txt> tCO₂e</Txt>
-        </Txt>
+        <Row wrap style={styles.figure}>
+          <Txt variant={tonnes.length > HERO_CHARACTERS ? 'title' : 'hero'}>{tonnes}</Txt>
+          <Txt>tCO₂e</Txt>
+        </Row>
         {!draft && <Icon name="next" tone="muted" />}
       </Row>
       <Row wrap style={styles.context}>
@@ -65,6 +69,7 @@ export const LatestResult = ({ assessment, earlier }: Props): ReactElement => {
   );
   return draft ? (
     <Panel variant="hero" gap="xs">
+      <Txt variant="strong">{assessment.title}</Txt>
       {figures}
       <Button label={t(homeTexts.continue)} style={styles.action} onPress={open} />
     </Panel>
@@ -77,4 +82,8 @@ export const LatestResult = ({ assessment, earlier }: Props): ReactElement => {
   );
 };
 
-const styles = StyleSheet.create({ context: { rowGap: 0, columnGap: space.md }, action: { marginTop: space.sm } });
+const styles = StyleSheet.create({
+  figure: { flex: 1, alignItems: 'baseline', rowGap: 0 },
+  context: { rowGap: 0, columnGap: space.md },
+  action: { marginTop: space.sm },
+});

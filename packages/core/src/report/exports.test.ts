@@ -127,6 +127,12 @@ describe('faults that others have shipped', () => {
     }
   });
 
+  test('a finalized report reads its own record, even on a device that lacks its catalog', () => {
+    const stored = finalized(sampleOffice());
+    const unknown = { ...stored, assessment: { ...stored.assessment, factorVersion: '2099.1' } };
+    expect(filesOf(unknown).text).toBe(filesOf(stored).text.replaceAll('2026.1', '2099.1'));
+  });
+
   const TYPED = [
     '=1+1',
     '+66 2 000',

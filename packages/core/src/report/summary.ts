@@ -83,7 +83,7 @@ export const buildSummary = (inventory: Inventory, locale: Locale): Summary => {
     memos: filled.filter((card) => card.source.countsTowards === 'memo'),
     change: since(inventory.previous),
     baseYearChange: isFullYear(assessment) ? since(inventory.baseYear) : null,
-    exclusions: exclusionsOf(inventory, t),
+    exclusions: inventory.final?.exclusions[locale] ?? exclusionsOf(inventory, t),
     reductions: reductionsOf(footprint),
   };
 };
