@@ -17,7 +17,7 @@ export const useApiForm = <Input extends FieldValues, Output>(
   send: (values: Output) => Promise<void>,
 ): ApiForm<Input, Output> => {
   const form = useForm<Input, unknown, Output>({ resolver: standardSchemaResolver(schema), defaultValues });
-  const { mutate, isPending, error } = useMutation({ mutationFn: send, gcTime: 0 });
+  const { mutate, isPending, error } = useMutation({ mutationFn: send });
   const submit = (): void => {
     if (!isPending) void form.handleSubmit((values) => mutate(values))();
   };

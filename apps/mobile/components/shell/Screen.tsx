@@ -1,7 +1,7 @@
 import { commonTexts } from '@footprint/core/i18n/common';
 import { useIsFocused } from 'expo-router';
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode, type Ref } from 'react';
+import { BackHandler, KeyboardAvoidingView, Platform, StyleSheet, View, type ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { SyncNotices } from '@/components/sync/SyncNotices';
 import { IconButton } from '@/components/ui/IconButton';
@@ -14,6 +14,7 @@ import { Ground } from './Ground';
 
 export type ScreenProps = {
   title?: string;
+  /** The arrow, and Android's back button. */
   onBack?: () => void;
   /** Pinned at the top, beside the back arrow. */
   header?: ReactNode;
@@ -39,6 +40,16 @@ export const Screen = ({
 }: ScreenProps): ReactElement => {
   const t = useTranslate();
   const focused = useIsFocused();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !focused || !onBack) return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [focused, onBack]);
+
   const heading = !!title && (
     <Txt variant="title" role="heading">
       {title}
