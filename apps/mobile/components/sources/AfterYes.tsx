@@ -1,5 +1,5 @@
 import type { Inventory } from '@footprint/core/contract/assessments';
-import type { Standing } from '@footprint/core/guidance/questions/progress';
+import { awaitsChoice, type Standing } from '@footprint/core/guidance/questions/progress';
 import type { Choice, Step } from '@footprint/core/guidance/questions/types';
 import { selectedCards, sourceOfCard } from '@footprint/core/guidance/selection';
 import { stepSourcesTexts as texts } from '@footprint/core/i18n/stepSources';
@@ -67,6 +67,11 @@ export const AfterYes = ({ inventory, standing }: Props): ReactElement => {
   return (
     <>
       <Consequences step={question} inventory={inventory} standing={standing} />
+      {names.length === 0 && awaitsChoice(standing) && (
+        <Txt variant="caption" tone="warning">
+          {t(texts.nothingYet)}
+        </Txt>
+      )}
       {(names.length > 0 || waitsForFuel) && (
         <Row aria-live="polite">
           <Icon name="done" size={18} tone="accent" />

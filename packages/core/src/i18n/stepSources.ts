@@ -19,6 +19,7 @@ export const stepSourcesTexts = defineTexts({
   unsure: { en: 'Not sure', th: 'ไม่แน่ใจ' },
   remindLater: { en: 'We’ll remind you at Review.', th: 'แอปจะเตือนอีกครั้งในขั้นสรุปผล' },
   more: { en: 'More…', th: 'ดูเพิ่ม…' },
+  nothingYet: { en: 'Nothing is counted until you choose above.', th: 'ยังไม่ได้นับข้อนี้ จนกว่าจะเลือกตัวเลือกด้านบน' },
   added: { en: 'Added: %{sources}', th: 'เพิ่มแล้ว: %{sources}' },
   addedBySuggest: { en: 'Suggested, so please check: %{sources}', th: 'แอปแนะนำให้ กรุณาตรวจว่ามีจริง: %{sources}' },
   followsLater: {
