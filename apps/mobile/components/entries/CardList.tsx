@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, type ScrollViewProps } from 'react-native';
+import { FlatList, Platform, StyleSheet, type ScrollViewProps } from 'react-native';
 import { FormScroll } from '@/components/shell/FormScroll';
 
 type Props = {
@@ -37,6 +37,7 @@ export const CardList = ({ keys, target, renderCard, header, footer }: Props): R
       keyExtractor={keyOf}
       renderItem={({ item }) => renderCard(item)}
       renderScrollComponent={scroller}
+      style={styles.list}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -57,4 +58,8 @@ export const CardList = ({ keys, target, renderCard, header, footer }: Props): R
   );
 };
 
-const styles = StyleSheet.create({ content: { gap: 0 } });
+// A browser measures every item of a flex column again when one changes, which took longer than a keystroke's script.
+const styles = StyleSheet.create({
+  list: Platform.select({ web: { display: 'block', contain: 'strict' } as object, default: {} }),
+  content: Platform.select({ web: { display: 'block', marginHorizontal: 'auto' } as object, default: { gap: 0 } }),
+});

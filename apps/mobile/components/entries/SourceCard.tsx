@@ -2,7 +2,7 @@ import { followsOthers } from '@footprint/core/calculation/card';
 import { isPlain } from '@footprint/core/guidance/cardEntries';
 import { categoryTexts } from '@footprint/core/i18n/terms';
 import { memo, useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Panel } from '@/components/ui/Panel';
 import { useTranslate } from '@/store/language';
 import { space } from '@/theme';
@@ -64,4 +64,7 @@ export const SourceCard = memo(
   },
 );
 
-const styles = StyleSheet.create({ card: { marginTop: space.md } });
+const styles = StyleSheet.create({
+  // Containment lets a browser reuse the other cards' layout and paint.
+  card: { marginTop: space.md, ...Platform.select({ web: { contain: 'layout paint' } as object }) },
+});
