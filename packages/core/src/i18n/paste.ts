@@ -28,6 +28,10 @@ export const pasteProblemTexts = defineTexts({
     en: 'The figures do not line up with the months. Put each on a line of its own, after its month.',
     th: 'จำนวนตัวเลขไม่ตรงกับจำนวนเดือน กรุณาใส่บรรทัดละเดือน โดยขึ้นต้นด้วยชื่อเดือน',
   },
+  blankFirst: {
+    en: 'The blank cell after the heading could be a month, or only a gap. Copy the figures without the heading.',
+    th: 'ช่องว่างถัดจากหัวตารางอาจเป็นเดือนที่เว้นไว้ หรือเป็นเพียงช่องคั่น กรุณาคัดลอกโดยไม่เอาหัวตาราง',
+  },
   spaces: {
     en: 'The spaces could part months, part thousands or hide a blank month. Paste it again here, or put each month on its own line.',
     th: 'ช่องว่างอาจคั่นเดือน คั่นหลักพัน หรือเป็นเดือนที่เว้นไว้ กรุณาวางใหม่ในช่องนี้ หรือใส่บรรทัดละเดือน',

@@ -27,7 +27,7 @@ const monthIn = (text: string): Cell | null => {
     const [month, year] = numbered.slice(1).sort((a, b) => a.length - b.length);
     return label(Number(month), year);
   }
-  const date = /[/-]|[a-zก-๛]/i.test(text) && readDate(text);
+  const date = /[/a-zก-๛-]|^\d\d?\.\d\d?\.\d{4}$/i.test(text) && readDate(text);
   return date && date.kind === 'value' ? label(Number(date.value.slice(5, 7)), date.value.slice(0, 4)) : null;
 };
 
@@ -37,6 +37,9 @@ const spellingsOf = (unit: UnitId): string[] =>
     .flatMap((name) => name.toLowerCase().split(/ ?[()]/))
     .filter(Boolean);
 
+// A number, however damaged, or what a spreadsheet leaves in place of one.
+const MEANT_AS_FIGURE = /^[-+−(฿$~≈]? ?\.?\d|^#|^(n\/?a|nan|-?inf(inity)?)$|^(about|approx|ประมาณ)/i;
+
 const cellOf = (raw: string, spellings: string[]): Cell => {
   const text = plainCharacters(plainCharacters(raw).replace(/^"(.*)"$/, '$1'));
   if (/^[-–—]?$/.test(text)) return BLANK;
@@ -45,7 +48,7 @@ const cellOf = (raw: string, spellings: string[]): Cell => {
   if (/^(grand |sub)?(total|sum|average|mean)\b|^(ยอด|ผล)?รวม|^(ค่า)?เฉลี่ย/i.test(text)) return { kind: 'summary', text };
   const [, figure = text, word = ''] = /^([\d., ]*\d) ?(\D.*)$/.exec(text) ?? [];
   if (spellings.includes(word.toLowerCase())) return { kind: 'figure', text: figure };
-  return { kind: /^[-+−(฿$]? ?\.?\d|^#|^n\/?a$/i.test(text) ? 'figure' : 'words', text };
+  return { kind: MEANT_AS_FIGURE.test(text) ? 'figure' : 'words', text };
 };
 
 const splitOn = (line: string, delimiter: string): string[] =>
@@ -88,7 +91,10 @@ export const tableOf = (pasted: string, unit: UnitId, periodYears: number[]): Ta
   const isColumn = lines.filter((line) => /[\d๐-๙]/.test(line)).length > 2;
   const rows = lines.map((line) => {
     if (isColumn && readNumber(line).kind === 'value') return cellsOf([line]);
-    return cellsOf(splitLoosely(line).filter((token) => !spellings.includes(token.toLowerCase())));
+    const cells = cellsOf(splitLoosely(line));
+    return cells.filter(
+      ({ text }, index) => cells[index - 1]?.kind !== 'figure' || !spellings.includes(text.toLowerCase()),
+    );
   });
   const nearYears = periodYears.flatMap((year) => [year - 1, year, year + 1]);
   return { rows: rejoinYears(rows, nearYears), loose: true };

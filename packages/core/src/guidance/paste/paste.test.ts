@@ -53,6 +53,10 @@ test.each(['100\t\t300', '100\n\n300', '100;-;300', 'Mar\t300\nFeb\t\nJan\t100']
   },
 );
 
+test('the unit as a heading is not a blank month', () => {
+  expect(monthsOf('kWh\n100\n200')).toEqual(['2026-01 100', '2026-02 200']);
+});
+
 test('figures start at the month that they were pasted into, and names overrule that', () => {
   expect(monthsOf('5\t6', { startAt: '2026-11' })).toEqual(['2026-11 5', '2026-12 6']);
   expect(monthsOf('Jan\t5\nFeb\t6', { startAt: '2026-11' })).toEqual(['2026-01 5', '2026-02 6']);
@@ -92,6 +96,10 @@ describe('what could mean two things is refused', () => {
     ['100\tlost\t300', /digits only/, 'lost'],
     ['Jan\t100 baht\nFeb\t200 baht', /digits only/, '100 baht'],
     ['Jan\t1.5 MWh', /digits only/, '1.5 MWh'],
+    ['Jna\t100\nFeb\t200', /no month/, '100'],
+    ['Jan\tlost\nFeb\t200', /digits only/, 'lost'],
+    ['NaN\n100\n200', /digits only/, 'NaN'],
+    ['kWh\n\n100\n200', /after the heading/, null],
     ['Electricity', /no figures/, null],
     ['1\t'.repeat(3000), /5,000 characters/, null],
   ])('%#', (pasted, reason, cell) => {

@@ -71,13 +71,29 @@ const recordsOf = ({ rows, loose }: Table): Cell[][] => {
   return Array.from({ length: width }, (_, column) => lined.map((row) => row[column] ?? BLANK));
 };
 
+/** A row above the first month is a heading, unless it is shaped like the rest: then its month is misspelt. */
+const withoutHeadings = (records: Cell[][]): Cell[][] => {
+  const first = records.findIndex((record) => has(record, 'month'));
+  const model = records.find((record) => has(record, 'month') && has(record, 'figure')) ?? [];
+  const place = model.findIndex(({ kind }) => kind === 'figure');
+  return records.filter((record, index) => {
+    const cell = record[place];
+    if (index >= first && has(record, 'month') && cell?.kind === 'words' && !has(record, 'figure')) {
+      throw new Unreadable(problemTexts.number_unreadable, cell);
+    }
+    return (
+      index >= first || (record.length === model.length && cell?.kind === 'figure' && !/^(20|25)\d\d$/.test(cell.text))
+    );
+  });
+};
+
 const readLabelled = (table: Table, periodMonths: IsoMonth[], read: Read): Result => {
   const records = recordsOf(table);
   const months: PastedMonth[] = [];
   const named = new Set<IsoMonth>();
   const places = new Set<number>();
   let total: DecimalString | null = null;
-  for (const record of records.slice(records.findIndex((cells) => has(cells, 'month')))) {
+  for (const record of withoutHeadings(records)) {
     const label = record.find((cell) => cell.kind === 'month');
     const [figure, second] = ofKind(record, 'figure');
     if (!label) {
@@ -161,6 +177,14 @@ const readInOrder = (pasted: string, table: Table, openMonths: IsoMonth[], read:
 
   // A figure for every month leaves no doubt, whatever blank rows lie between.
   if (ofKind(cells, 'figure').length === openMonths.length) cells = ofKind(cells, 'figure');
+  if (
+    figures.length > 0 &&
+    cells[0]?.kind === 'blank' &&
+    has(table.rows.flat(), 'words') &&
+    cells.length !== openMonths.length
+  ) {
+    throw new Unreadable(problems.blankFirst);
+  }
   const months = cells.flatMap((cell, index) => {
     if (cell.kind === 'blank') return [];
     const month = openMonths[index];
