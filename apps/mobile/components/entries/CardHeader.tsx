@@ -1,3 +1,4 @@
+import type { Card } from '@footprint/core/calculation/card';
 import { localDate } from '@footprint/core/calculation/dates';
 import { formatDate } from '@footprint/core/calculation/dateText';
 import { formatTonnes } from '@footprint/core/calculation/format';
@@ -5,7 +6,7 @@ import type { Entry } from '@footprint/core/contract/entries';
 import { hasFigure, hasContent, lastEdited } from '@footprint/core/guidance/cardEntries';
 import { entryTexts } from '@footprint/core/i18n/stepEntry';
 import { categoryTexts, scopeTexts, terms } from '@footprint/core/i18n/terms';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SaveMark } from '@/components/sync/SaveMark';
 import { Column } from '@/components/ui/Column';
@@ -18,6 +19,10 @@ import { useSession } from '@/store/session';
 import type { CardView } from './cardView';
 
 type Props = { view: CardView };
+
+const SourceIcon = memo(({ source }: Pick<Card, 'source'>): ReactElement => (
+  <IconChip icon={iconForSource(source)} tint={source.countsTowards === 'scope' ? source.scope : 'neutral'} />
+));
 
 export const CardHeader = ({ view: { at, card, entries, frame } }: Props): ReactElement => {
   const t = useTranslate();
@@ -44,7 +49,7 @@ export const CardHeader = ({ view: { at, card, entries, frame } }: Props): React
   const counted = source.countsTowards === 'scope';
   return (
     <Row gap="md">
-      <IconChip icon={iconForSource(source)} tint={counted ? source.scope : 'neutral'} />
+      <SourceIcon source={source} />
       <Column grow>
         <Row top spread wrap>
           <Txt variant="strong" role="heading" aria-level={2} style={styles.name}>

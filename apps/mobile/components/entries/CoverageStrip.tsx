@@ -1,4 +1,4 @@
-import type { Period } from '@footprint/core/calculation/dates';
+import { monthsIn, rangeOf, type Period } from '@footprint/core/calculation/dates';
 import { formatMonthName } from '@footprint/core/calculation/dateText';
 import type { Source } from '@footprint/core/catalog/types';
 import type { Entry } from '@footprint/core/contract/entries';
@@ -17,16 +17,30 @@ const HEIGHT = 52;
 const LEAST_HEIGHT = 4;
 const STATES = ['billed', 'estimated', 'partial', 'missing'] as const;
 
-type BarProps = Pick<MonthCover, 'state'> & { height: number; color: string; letter: string };
+type BarProps = Pick<MonthCover, 'state'> & { height: number; color: string };
 
-const Bar = memo(({ state, height, color, letter }: BarProps): ReactElement => (
-  <View style={styles.month}>
-    <View style={[styles.bar, { height, backgroundColor: color }, styles[state]]} />
-    <Txt variant="tiny" tone="muted" align="center" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.letter}>
-      {letter}
-    </Txt>
-  </View>
+const Bar = memo(({ state, height, color }: BarProps): ReactElement => (
+  <View style={[styles.bar, { height, backgroundColor: color }, styles[state]]} />
 ));
+
+/** Thai months have no initials, so they keep their short names without the dots. */
+const Initials = memo(({ period }: Pick<Props, 'period'>): ReactElement => {
+  const locale = useLocale();
+  return (
+    <View style={styles.initials}>
+      {monthsIn(rangeOf(period)).map(({ month }) => (
+        <Txt key={month} variant="tiny" tone="muted" align="center" maxFontSizeMultiplier={1} style={styles.initial}>
+          {formatMonthName(month, locale)
+            .replace(/\./g, '')
+            .slice(0, locale === 'th' ? undefined : 1)}
+        </Txt>
+      ))}
+    </View>
+  );
+});
+
+const heightOf = (state: MonthCover['state'], shareOfPeak: number): number =>
+  Math.max(LEAST_HEIGHT, Math.round(HEIGHT * (state === 'missing' ? 0.8 : shareOfPeak)));
 
 /** One bar a month, dashed where a bill is missing. */
 export const CoverageStrip = ({ source, entries, period, site }: Props): ReactElement => {
@@ -41,22 +55,18 @@ export const CoverageStrip = ({ source, entries, period, site }: Props): ReactEl
   return (
     <Column gap="xs">
       {!!site && <Txt variant="label">{site}</Txt>}
-      <View accessible role="img" aria-label={spoken.join('. ')} style={styles.strip}>
-        {months.map(({ month, state, baseQuantity }) => (
-          <Bar
-            key={month}
-            state={state}
-            color={scopeColors[source.scope]}
-            height={
-              state === 'missing'
-                ? HEIGHT * 0.8
-                : Math.max(LEAST_HEIGHT, Math.round((HEIGHT * Number(baseQuantity)) / peak))
-            }
-            letter={formatMonthName(month, locale)
-              .replace(/\./g, '')
-              .slice(0, locale === 'th' ? undefined : 1)}
-          />
-        ))}
+      <View accessible role="img" aria-label={spoken.join('. ')}>
+        <View style={styles.bars}>
+          {months.map(({ month, state, baseQuantity }) => (
+            <Bar
+              key={month}
+              state={state}
+              color={scopeColors[source.scope]}
+              height={heightOf(state, Number(baseQuantity) / peak)}
+            />
+          ))}
+        </View>
+        <Initials period={period} />
       </View>
     </Column>
   );
@@ -65,12 +75,12 @@ export const CoverageStrip = ({ source, entries, period, site }: Props): ReactEl
 const dashed = { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.warning } as const;
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, minHeight: HEIGHT + 20 },
-  month: { flex: 1 },
-  bar: { borderRadius: 6 },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 3, height: HEIGHT },
+  bar: { flex: 1, borderRadius: 6 },
   billed: {},
   estimated: { ...dashed, opacity: 0.55 },
   partial: { ...dashed, backgroundColor: colors.track },
   missing: { ...dashed, backgroundColor: 'transparent' },
-  letter: { fontSize: 10, lineHeight: 20, marginHorizontal: -4, maxWidth: 60 },
+  initials: { flexDirection: 'row', marginHorizontal: -1.5 },
+  initial: { flex: 1, fontSize: 10, lineHeight: 20 },
 });

@@ -53,7 +53,9 @@ export const EntryFooter = ({
   const site = draft.site.trim() || null;
   const ownFactor = moved ? sharedOwnFactor(currentEntries(target)) : draft.ownFactor;
   const others = currentEntries(target).filter(({ id }) => id !== entry?.id);
-  const rivals = amount && !draft.calculator.findsDates ? rivalsOf(amount, site, others, frame) : [];
+  // An entry that stays where it was has been asked about already.
+  const stays = entry && entry.from === amount?.from && entry.to === amount.to && entry.site === site;
+  const rivals = amount && !stays && !draft.calculator.findsDates ? rivalsOf(amount, site, others, frame) : [];
 
   const save = (replaced: Entry[]): void => {
     const details = { site, note: draft.note, ownFactor };

@@ -5,20 +5,19 @@ import { isTotal, siteKey } from '@footprint/core/guidance/coverage';
 import { commonTexts } from '@footprint/core/i18n/common';
 import { monthTexts } from '@footprint/core/i18n/stepEntry';
 import type { UnitId } from '@footprint/core/i18n/units';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { TextLink } from '@/components/ui/TextLink';
-import { Txt } from '@/components/ui/Txt';
 import { useTranslate } from '@/store/language';
 import { attempt, writeMonths, patchEntries, type MonthQuantity } from './cardEdits';
 import { currentEntries, type CardView } from './cardView';
 import { CoverageStrip } from './CoverageStrip';
+import { GridTools } from './GridTools';
 import { MonthField } from './MonthField';
 import { PasteSheet } from './PasteSheet';
 import type { Open } from './tools';
-import { UnitSelect } from './UnitSelect';
 import { quantityOf } from './wording';
 
 type Props = { view: CardView; site: string | null; open: Open; onDone: () => void };
@@ -43,7 +42,7 @@ export const SiteMonths = ({ view: { at, card, entries: all, frame }, site, open
     (month: MonthQuantity, typedIn: UnitId) => attempt(t, () => writeMonths(at, source, site, typedIn, [month])),
     [t, at, source, site],
   );
-  const paste = useCallback((text: string, startAt: IsoMonth) => setPasting({ text, startAt }), []);
+  const paste = useCallback((text: string, startAt?: IsoMonth) => setPasting({ text, startAt }), []);
   const openEntry = useCallback((entryId: string) => open({ cardKey: at.cardKey, entryId }), [open, at]);
   // As on a plain card, choosing a unit says what the typed figures meant.
   const changeUnit = useCallback(
@@ -53,6 +52,11 @@ export const SiteMonths = ({ view: { at, card, entries: all, frame }, site, open
       if (attempt(t, () => patchEntries(at, typed, { unit: chosen }))) setUnit(chosen);
     },
     [t, at, site, frame, unit],
+  );
+
+  const done = useMemo(
+    () => <Button variant="secondary" icon="check" label={t(monthTexts.done)} onPress={onDone} />,
+    [t, onDone],
   );
 
   const totals = entries.filter(isTotal);
@@ -72,25 +76,13 @@ export const SiteMonths = ({ view: { at, card, entries: all, frame }, site, open
   return (
     <>
       <CoverageStrip source={source} entries={entries} period={frame} />
-      <Row wrap spread>
-        <UnitSelect
-          beside
-          source={source}
-          value={unit}
-          onChange={changeUnit}
-          disabled={source.allowedUnits.length === 1}
-        />
-        <TextLink icon="paste" label={t(monthTexts.paste)} onPress={() => setPasting({ text: '' })} />
-      </Row>
-      <Txt variant="caption" tone="muted">
-        {t(monthTexts.help)}
-      </Txt>
+      <GridTools source={source} unit={unit} onUnit={changeUnit} onPaste={paste} />
       <Row wrap top>
         {cells.map((cell) => (
           <MonthField key={cell.month} {...cell} unit={unit} onType={type} onPaste={paste} onOpen={openEntry} />
         ))}
       </Row>
-      <Button variant="secondary" icon="check" label={t(monthTexts.done)} onPress={onDone} />
+      {done}
       {pasting && (
         <PasteSheet
           {...pasting}

@@ -15,7 +15,6 @@ type Props = {
   error?: string;
   /** Drawn beside a quantity, with no label above. */
   beside?: boolean;
-  disabled?: boolean;
 };
 
 export const UnitSelect = memo(({ source, value, onChange, label, beside, ...field }: Props): ReactElement => {
