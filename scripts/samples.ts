@@ -10,11 +10,18 @@ import { finalized, sampleOffice } from '../packages/core/test/sampleOffice';
 
 const WORDS = {
   en: {
+    owner: 'Owner',
     name: 'Sample Co., Ltd.',
     title: 'Carbon footprint 2026',
     boundaryNote: 'A rented building in Bangkok, and the company pickup',
   },
-  th: { name: 'บริษัท ตัวอย่าง จำกัด', title: 'คาร์บอนฟุตพริ้นท์ปี 2569', boundaryNote: 'อาคารเช่าในกรุงเทพฯ และรถกระบะของบริษัท' },
+  th: {
+    owner: 'เจ้าของกิจการ',
+    editedByName: 'พนักงานบัญชี',
+    name: 'บริษัท ตัวอย่าง จำกัด',
+    title: 'คาร์บอนฟุตพริ้นท์ปี 2569',
+    boundaryNote: 'อาคารเช่าในกรุงเทพฯ และรถกระบะของบริษัท',
+  },
 };
 
 const folder = new URL('../docs/samples/', import.meta.url);
@@ -26,7 +33,8 @@ const save = (name: string, bytes: Uint8Array): void => {
 
 const browser = await chromium.launch(launchOptions());
 for (const locale of ['en', 'th'] as const) {
-  const report = buildReport(finalized(sampleOffice(WORDS[locale])), locale);
+  const { owner, ...office } = WORDS[locale];
+  const report = buildReport(finalized(sampleOffice(office), owner), locale);
   save(`report-${locale}.pdf`, await pdfOf(await browser.newPage(), reportHtml(report, printFonts())));
   if (locale === 'en') save('report-en.xlsx', reportWorkbook(report));
 }

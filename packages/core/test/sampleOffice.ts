@@ -57,17 +57,21 @@ const NO =
   'generator heating extinguishers renewables goods freight_out end_of_life product_use processing rented tenants franchises investments capital';
 const UNSURE = 'water trips services freight_in';
 
-export const officeAnswers = [
+const officeAnswers = [
   ...Object.entries(YES).map(([id, choices]) => ({ id, value: 'yes', choices })),
   ...NO.split(' ').map((id) => ({ id, value: 'no' })),
   ...UNSURE.split(' ').map((id) => ({ id, value: 'unsure' })),
 ];
 
 /** The inventory as finalizing leaves it, with its record through JSON as the server stores it. */
-export const finalized = (draft) => {
-  const final = JSON.parse(JSON.stringify(buildFinalRecord(draft, 'Owner')));
+export const finalized = (draft, byName = 'Owner') => {
+  const final = JSON.parse(JSON.stringify(buildFinalRecord(draft, byName)));
   const assessment = { ...draft.assessment, status: 'finalized', finalizedAt: '2027-01-05T03:30:00.000Z' };
   return { ...draft, assessment, footprint: final.footprint, final };
 };
 
-export const sampleOffice = (options = {}) => inventoryOf(officeEntries, { answers: officeAnswers, ...options });
+export const sampleOffice = ({ editedByName = 'Bookkeeper', ...options } = {}) =>
+  inventoryOf(
+    officeEntries.map((entry) => ({ ...entry, editedByName })),
+    { answers: officeAnswers, ...options },
+  );

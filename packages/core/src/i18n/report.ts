@@ -64,7 +64,7 @@ export const headingTexts = defineTexts({
   reason: { en: 'Reason', th: 'เหตุผล' },
   finding: { en: 'Finding', th: 'ข้อสังเกต' },
   decision: { en: 'Decision', th: 'ผลการพิจารณา' },
-  saving: { en: 'tCO₂e saved by a %{percent}% cut', th: 'tCO₂e ที่ลดได้เมื่อใช้น้อยลง %{percent}%' },
+  saving: { en: 'tCO₂e saved', th: 'tCO₂e ที่ลดได้' },
   actions: { en: 'What to do', th: 'สิ่งที่ทำได้' },
   wholeTonnes: { en: 'Whole tCO₂e', th: 'tCO₂e ปัดขึ้น' },
   dates: { en: 'Dates and site', th: 'ช่วงวันที่และสถานที่' },
@@ -192,8 +192,8 @@ export const progressTexts = defineTexts({
   },
   cuts: { en: 'Where to cut first', th: 'ควรเริ่มลดตรงไหน' },
   cutsNote: {
-    en: 'Each saving is that share of the organization’s own figure. It is not a forecast of what the actions will achieve.',
-    th: 'ปริมาณที่ลดได้คิดเป็นสัดส่วนจากตัวเลขขององค์กรเอง ไม่ใช่การคาดการณ์ผลของมาตรการ',
+    en: 'Each saving is what using %{percent}% less would save, from the organization’s own figure. It is not a forecast of what the actions will achieve.',
+    th: 'ปริมาณที่ลดได้คือผลเมื่อใช้น้อยลง %{percent}% คิดจากตัวเลขขององค์กรเอง ไม่ใช่การคาดการณ์ผลของมาตรการ',
   },
 });
 

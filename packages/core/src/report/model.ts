@@ -68,6 +68,7 @@ export const buildReport = (inventory: Inventory, locale: Locale): Report => {
     sections: [
       scopesSection(context),
       aboutSection(context),
+      methodSection(context, factors.uses),
       sourcesSection(context),
       gasSection(context),
       scope2Section(context),
@@ -79,7 +80,6 @@ export const buildReport = (inventory: Inventory, locale: Locale): Report => {
       exclusionsSection(context),
       findingsSection(context),
       ...cutsSection(context),
-      methodSection(context, factors.uses),
     ].map((section) => withRoundingNote(section, context)),
     ledgers: buildLedgers(context, factors),
     factors: factors.uses,

@@ -1,6 +1,7 @@
 import { sum, type DecimalString } from '../calculation/decimal';
 import { roundingDiffers } from '../calculation/format';
 import type { Inventory } from '../contract/assessments';
+import { headingTexts } from '../i18n/report';
 import type { Locale, Translate } from '../i18n/text';
 import type { Summary } from './summary';
 
@@ -21,9 +22,9 @@ export type Table = { columns: Column[]; rows: Cell[][]; total?: Cell[] };
 /** One part of the report, already in its language. */
 export type Section = { title: string; facts?: [label: string, value: string][]; table?: Table; notes: string[] };
 
-export const textColumn = (heading: string): Column => ({ heading, kind: 'text' });
-export const numberColumn = (heading: string): Column => ({ heading, kind: 'number' });
-export const amountColumn = (heading: string): Column => ({ heading, kind: 'amount' });
+/** Columns in the order given, each named by its key in `headingTexts`. */
+export const columnsOf = (t: Translate, kinds: Partial<Record<keyof typeof headingTexts, Column['kind']>>): Column[] =>
+  Object.entries(kinds).map(([key, kind]) => ({ heading: t(headingTexts[key as keyof typeof kinds]), kind }));
 
 export const isAmount = (cell: Cell): cell is Amount => typeof cell === 'object' && 'kg' in cell;
 

@@ -1,10 +1,10 @@
 import type { Decision } from '../../contract/responses';
 import { explainFinding } from '../../guidance/checks/explain';
 import { decisionOn, findingsOf } from '../../guidance/checks/findings';
-import { completenessTexts, headingTexts } from '../../i18n/report';
+import { completenessTexts } from '../../i18n/report';
 import { scopeTexts, terms } from '../../i18n/terms';
 import type { Translate } from '../../i18n/text';
-import { present, textColumn, type ReportContext, type Section } from '../section';
+import { columnsOf, present, type ReportContext, type Section } from '../section';
 
 export const exclusionsSection = ({ inventory: { footprint }, summary, t }: ReportContext): Section => {
   // A Scope 3 category with no source at all has its reason in the table of categories.
@@ -12,7 +12,7 @@ export const exclusionsSection = ({ inventory: { footprint }, summary, t }: Repo
     ({ scope, category }) => scope !== 3 || !category || footprint.cards.some((card) => card.category === category),
   );
   const rows = listed.map(({ scope, subject, reason }) => [subject, t(scopeTexts[scope]), reason]);
-  const columns = [headingTexts.leftOut, headingTexts.scope, headingTexts.reason].map((text) => textColumn(t(text)));
+  const columns = columnsOf(t, { leftOut: 'text', scope: 'text', reason: 'text' });
   return {
     title: t(completenessTexts.exclusions),
     table: rows.length > 0 ? { columns, rows } : undefined,
@@ -36,6 +36,6 @@ export const findingsSection = ({ inventory, locale, t }: ReportContext): Sectio
   });
   const title = t(completenessTexts.findings);
   if (rows.length === 0) return { title, notes: [t(completenessTexts.noFindings)] };
-  const columns = [textColumn(t(headingTexts.finding)), textColumn(t(headingTexts.decision))];
+  const columns = columnsOf(t, { finding: 'text', decision: 'text' });
   return { title, table: { columns, rows }, notes: [] };
 };

@@ -5,10 +5,10 @@ import { formatTonnes } from '../../calculation/format';
 import { isFullYear } from '../../contract/periods';
 import { formatChange, type Change } from '../../guidance/change';
 import { DEFAULT_CUT_PERCENT, savedKg } from '../../guidance/reductions';
-import { headingTexts, progressTexts, reportTexts } from '../../i18n/report';
+import { progressTexts, reportTexts } from '../../i18n/report';
 import { categoryTexts, scopeModeTexts } from '../../i18n/terms';
 import type { Translate } from '../../i18n/text';
-import { amountColumn, present, textColumn, type Cell, type ReportContext, type Section } from '../section';
+import { columnsOf, present, type Cell, type ReportContext, type Section } from '../section';
 
 const comparison = (title: string, change: Change, t: Translate): Section => {
   const amount = (kg: DecimalString | null): Cell => (kg === null ? t(reportTexts.excluded) : { kg });
@@ -16,10 +16,7 @@ const comparison = (title: string, change: Change, t: Translate): Section => {
   return {
     title,
     table: {
-      columns: [
-        textColumn(t(headingTexts.source)),
-        ...[headingTexts.earlier, headingTexts.now, headingTexts.change].map((text) => amountColumn(t(text))),
-      ],
+      columns: columnsOf(t, { source: 'text', earlier: 'amount', now: 'amount', change: 'amount' }),
       rows: change.sources.map(({ name, category, beforeKg, afterKg, deltaKg }) => [
         category ? `${t(name)} (${t(categoryTexts[category])})` : t(name),
         ...[beforeKg, afterKg, deltaKg].map(amount),
@@ -56,15 +53,17 @@ export const changeSections = (context: ReportContext): Section[] => {
 
 export const cutsSection = ({ summary: { reductions }, t }: ReportContext): Section[] => {
   if (reductions.length === 0) return [];
-  const columns = [
-    textColumn(t(headingTexts.source)),
-    amountColumn(t(headingTexts.saving, { percent: DEFAULT_CUT_PERCENT })),
-    textColumn(t(headingTexts.actions)),
-  ];
+  const columns = columnsOf(t, { source: 'text', saving: 'amount', actions: 'text' });
   const rows = reductions.map(({ card, actions }) => [
     t(card.source.name),
     { kg: savedKg(card, DEFAULT_CUT_PERCENT) },
     actions.map((action) => `• ${t(action)}`).join('\n'),
   ]);
-  return [{ title: t(progressTexts.cuts), table: { columns, rows }, notes: [t(progressTexts.cutsNote)] }];
+  return [
+    {
+      title: t(progressTexts.cuts),
+      table: { columns, rows },
+      notes: [t(progressTexts.cutsNote, { percent: DEFAULT_CUT_PERCENT })],
+    },
+  ];
 };

@@ -2,19 +2,11 @@ import { isEmpty, type Card } from '../../calculation/card';
 import { percentOf, sum, tonnesOf, type DecimalString } from '../../calculation/decimal';
 import { formatQuantity } from '../../calculation/workingText';
 import { SCOPE3_CATEGORIES, scope3Number } from '../../catalog/catalog';
-import { headingTexts, reportTexts, resultTexts } from '../../i18n/report';
+import { reportTexts, resultTexts } from '../../i18n/report';
 import { summaryTexts } from '../../i18n/summary';
 import { categoryTexts, scopeTexts, terms } from '../../i18n/terms';
 import { splitByGas } from '../gases';
-import {
-  amountColumn,
-  numberColumn,
-  present,
-  textColumn,
-  type Cell,
-  type ReportContext,
-  type Section,
-} from '../section';
+import { columnsOf, present, type Cell, type ReportContext, type Section } from '../section';
 
 // Whole grams: an office's N₂O is well under a kilogram.
 const GAS_TONNE_PLACES = 6;
@@ -34,11 +26,7 @@ export const gasSection = ({ inventory: { footprint }, t }: ReportContext): Sect
   return {
     title: t(resultTexts.byGas),
     table: {
-      columns: [
-        textColumn(t(headingTexts.gas)),
-        amountColumn(t(headingTexts.tonnes)),
-        numberColumn(t(headingTexts.gasTonnes)),
-      ],
+      columns: columnsOf(t, { gas: 'text', tonnes: 'amount', gasTonnes: 'number' }),
       rows,
       total: [t(reportTexts.scopeTotal, { scope: t(scopeTexts[1]) }), { kg: footprint.scope1Kg }, ''],
     },
@@ -54,7 +42,7 @@ export const scope2Section = ({ inventory: { footprint }, summary, t }: ReportCo
   return {
     title: t(resultTexts.scope2),
     table: {
-      columns: [textColumn(t(headingTexts.item)), amountColumn(t(headingTexts.tonnes))],
+      columns: columnsOf(t, { item: 'text', tonnes: 'amount' }),
       rows: [
         [t(reportTexts.locationBased), { kg: scope2Kg }],
         ...(marketBasedScope2Kg === null ? [] : [[t(summaryTexts.marketBased), { kg: marketBasedScope2Kg }]]),
@@ -96,13 +84,13 @@ export const categorySection = ({ inventory: { assessment, footprint }, summary,
   return {
     title: t(resultTexts.byCategory),
     table: {
-      columns: [
-        textColumn(t(headingTexts.category)),
-        amountColumn(t(headingTexts.tonnes)),
-        numberColumn(t(headingTexts.estimated)),
-        numberColumn(t(headingTexts.ownData)),
-        textColumn(t(headingTexts.basis)),
-      ],
+      columns: columnsOf(t, {
+        category: 'text',
+        tonnes: 'amount',
+        estimated: 'number',
+        ownData: 'number',
+        basis: 'text',
+      }),
       rows,
       total: [
         t(reportTexts.scopeTotal, { scope: t(scopeTexts[3]) }),

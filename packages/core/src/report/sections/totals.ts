@@ -1,10 +1,10 @@
 import { isCounted, isEmpty, type Card } from '../../calculation/card';
 import { Exact, percentOf, sum, wholeTonnes, type DecimalString } from '../../calculation/decimal';
-import { headingTexts, reportTexts, resultTexts, scopeMeaningTexts } from '../../i18n/report';
+import { reportTexts, resultTexts, scopeMeaningTexts } from '../../i18n/report';
 import { summaryTexts } from '../../i18n/summary';
 import { categoryTexts, scopeTexts, terms } from '../../i18n/terms';
 import type { Translate } from '../../i18n/text';
-import { amountColumn, numberColumn, textColumn, type Cell, type ReportContext, type Section } from '../section';
+import { columnsOf, type Cell, type ReportContext, type Section } from '../section';
 import { cardName } from '../summary';
 
 /** "Scope 3 · Employee commuting". */
@@ -16,11 +16,7 @@ const allOf = (kg: DecimalString): Cell => ({ percent: percentOf(kg, kg, 1) });
 export const scopesSection = ({ summary, t }: ReportContext): Section => ({
   title: t(resultTexts.byScope),
   table: {
-    columns: [
-      textColumn(t(headingTexts.scope)),
-      amountColumn(t(headingTexts.tonnes)),
-      numberColumn(t(headingTexts.share)),
-    ],
+    columns: columnsOf(t, { scope: 'text', tonnes: 'amount', share: 'number' }),
     rows: summary.scopes.map(({ scope, name, kg, percent }) => [
       `${name}: ${t(scopeMeaningTexts[scope])}`,
       kg === null ? t(terms.notAssessed) : { kg },
@@ -34,12 +30,7 @@ export const scopesSection = ({ summary, t }: ReportContext): Section => ({
 export const sourcesSection = ({ inventory: { footprint }, summary, t }: ReportContext): Section => ({
   title: t(resultTexts.bySource),
   table: {
-    columns: [
-      textColumn(t(headingTexts.source)),
-      amountColumn(t(headingTexts.tonnes)),
-      numberColumn(t(headingTexts.share)),
-      textColumn(t(headingTexts.scope)),
-    ],
+    columns: columnsOf(t, { source: 'text', tonnes: 'amount', share: 'number', scope: 'text' }),
     rows: [
       ...summary.sources.map(({ card, name, percent }) => [name, { kg: card.kg }, { percent }, placeOf(card, t)]),
       ...footprint.cards
@@ -57,7 +48,7 @@ export const apartSection = ({ inventory: { footprint }, t }: ReportContext): Se
   return {
     title: t(reportTexts.inNoTotal),
     table: {
-      columns: [textColumn(t(headingTexts.item)), amountColumn(t(headingTexts.tonnes))],
+      columns: columnsOf(t, { item: 'text', tonnes: 'amount' }),
       rows: [
         [t(summaryTexts.biogenic), { kg: footprint.biogenicKg }],
         [t(resultTexts.nonKyoto) + names, { kg: footprint.nonKyotoKg }],
@@ -72,11 +63,7 @@ export const intensitySection = ({ inventory: { footprint }, summary, t }: Repor
   return {
     title: t(resultTexts.intensity),
     table: {
-      columns: [
-        textColumn(t(headingTexts.item)),
-        amountColumn(t(headingTexts.tonnes)),
-        numberColumn(t(headingTexts.share)),
-      ],
+      columns: columnsOf(t, { item: 'text', tonnes: 'amount', share: 'number' }),
       rows: [
         [t(resultTexts.perPerson), { kg: summary.perPersonKg }, ''],
         [t(resultTexts.fromRecords), { kg: recordedKg }, { percent: percentOf(recordedKg, footprint.totalKg, 1) }],
@@ -90,7 +77,7 @@ export const intensitySection = ({ inventory: { footprint }, summary, t }: Repor
 export const tgoSection = ({ summary, t }: ReportContext): Section => ({
   title: t(resultTexts.tgo),
   table: {
-    columns: [textColumn(t(headingTexts.scope)), numberColumn(t(headingTexts.wholeTonnes))],
+    columns: columnsOf(t, { scope: 'text', wholeTonnes: 'number' }),
     rows: summary.scopes.map(({ name, kg }) => [
       name,
       kg === null ? t(terms.notAssessed) : { number: wholeTonnes(kg) },

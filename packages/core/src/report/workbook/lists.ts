@@ -14,12 +14,12 @@ import { masthead, withExactKg } from './summarySheet';
 /** `width` is in characters. */
 type ListColumn<T> = { label: Text; width: number; figures: boolean; cell: (item: T, t: Translate) => SheetCell };
 
-const columnsOf =
+const listColumn =
   <T>(figures: boolean) =>
   (label: Text, width: number, cell: ListColumn<T>['cell']): ListColumn<T> => ({ label, width, figures, cell });
 
 type Listed = LedgerEntry & { of: LedgerSource };
-const [words, figures] = [columnsOf<Listed>(false), columnsOf<Listed>(true)];
+const [words, figures] = [listColumn<Listed>(false), listColumn<Listed>(true)];
 const isMemo = ({ of }: Listed): boolean => of.card.source.countsTowards === 'memo';
 
 const ENTRY_COLUMNS = [
@@ -44,12 +44,12 @@ const ENTRY_COLUMNS = [
   words(headingTexts.note, 64, ({ note }) => note),
 ];
 
-const about = columnsOf<FactorUse>(false);
+const about = listColumn<FactorUse>(false);
 
 const FACTOR_COLUMNS = [
   about(headingTexts.number, 10, ({ number }) => `[${number}]`),
   about(headingTexts.source, 36, ({ source }, t) => t(source.name)),
-  columnsOf<FactorUse>(true)(headingTexts.factorPerUnit, 26, ({ factor }) => ({ number: factor })),
+  listColumn<FactorUse>(true)(headingTexts.factorPerUnit, 26, ({ factor }) => ({ number: factor })),
   about(headingTexts.baseUnit, 18, ({ source }, t) => t(unitTexts[source.baseUnit].symbol)),
   about(headingTexts.citation, 60, ({ citation }) => citation),
   about(headingTexts.gwpSet, 14, ({ own, source }) => (own ? '' : (source.gwpSet ?? ''))),
