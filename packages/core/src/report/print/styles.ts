@@ -29,12 +29,12 @@ p{margin-top:4pt;orphans:3;widows:3}
 small,.quiet{color:#55635e}
 small{display:block;font-size:8pt}
 .typed{white-space:pre-wrap;overflow-wrap:anywhere}
-td.typed:first-child{min-width:135pt}
+td.typed:first-child{min-width:112pt}
 .whole,tr{break-inside:avoid}
 table{width:100%;border-collapse:collapse}
 th,td{padding:2.5pt 5pt;text-align:left;vertical-align:top;border-bottom:.5pt solid #d5ddd9}
 thead th{background:#eef4f1;font-size:8pt;vertical-align:bottom}
-.figure{text-align:right;width:72pt;font-variant-numeric:tabular-nums}
+.figure{text-align:right;width:58pt;font-variant-numeric:tabular-nums}
 td.figure{white-space:nowrap}
 .wide td:first-child{width:31%}
 .wide .figure{width:54pt}
