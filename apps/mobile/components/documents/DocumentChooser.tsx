@@ -6,7 +6,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Txt } from '@/components/ui/Txt';
-import type { DocumentFile } from '@/lib/documents/files';
+import { releaseUri, type DocumentFile } from '@/lib/documents/files';
 import { pickFile, prepareFile, type Picked } from '@/lib/documents/prepare';
 import { RequestError } from '@/lib/requestError';
 import { useTranslate } from '@/store/language';
@@ -43,7 +43,7 @@ export const DocumentChooser = ({ assessmentId, refusal, onChosen }: Props): Rea
       setCamera((current) => (current === 'on' ? 'off' : current));
       setProblem(undefined);
       setPreparing(true);
-      const file = await prepareFile(picked);
+      const file = await prepareFile(picked).finally(() => releaseUri(picked.uri));
       const id = await queueUpload(assessmentId, file);
       if (closed.current) await discardUpload(id);
       else onChosen({ ...file, id });

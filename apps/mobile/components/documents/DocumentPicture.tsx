@@ -1,58 +1,67 @@
 import { documentTexts } from '@footprint/core/i18n/scanning';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Image, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TextLink } from '@/components/ui/TextLink';
-import { displayUri, type DocumentFile } from '@/lib/documents/files';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { displayUri, releaseUri, type DocumentFile } from '@/lib/documents/files';
 import { useTranslate } from '@/store/language';
-import { colors, radius } from '@/theme';
+import { colors, radius, space } from '@/theme';
 
-type Props = { file: DocumentFile; heightShare: number };
+type Props = { file: DocumentFile; height: number };
 
-/** Wide enough to read the small print of an A4 page. */
-const ENLARGED_WIDTH = 900;
+/** Enough to read the small print of an A4 page on a phone. */
+const ENLARGED = 2.5;
 
-export const DocumentPicture = ({ file, heightShare }: Props): ReactElement => {
+/** The picture fills the frame's width and scrolls. It starts at its middle, where a photo's subject is. */
+export const DocumentPicture = ({ file, height }: Props): ReactElement => {
   const t = useTranslate();
-  const height = useWindowDimensions().height * heightShare;
+  const down = useRef<ScrollView>(null);
+  const across = useRef<ScrollView>(null);
+  const [frameWidth, setFrameWidth] = useState(0);
   const [shown, setShown] = useState<{ uri: string; aspectRatio: number }>();
   const [enlarged, setEnlarged] = useState(false);
 
   useEffect(() => {
-    const { uri, release } = displayUri(file);
+    const uri = displayUri(file);
     Image.getSize(
       uri,
       (width, tall) => setShown({ uri, aspectRatio: width / tall }),
       () => setShown(undefined),
     );
-    return release;
+    return () => releaseUri(uri);
   }, [file]);
 
-  const picture = shown && (
-    <Image
-      accessible
-      aria-label={file.name}
-      source={{ uri: shown.uri }}
-      resizeMode="contain"
-      style={enlarged ? { width: ENLARGED_WIDTH, height: ENLARGED_WIDTH / shown.aspectRatio } : { height }}
-    />
-  );
+  const width = frameWidth * (enlarged ? ENLARGED : 1);
   return (
-    <View>
-      <View style={[styles.frame, { height }]}>
-        {enlarged ? (
-          <ScrollView nestedScrollEnabled tabIndex={0}>
-            <ScrollView horizontal tabIndex={0}>
-              {picture}
-            </ScrollView>
-          </ScrollView>
-        ) : (
-          picture
-        )}
-      </View>
-      <TextLink
-        centered
+    <View style={[styles.frame, { height }]} onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
+      <ScrollView
+        ref={down}
+        nestedScrollEnabled
+        tabIndex={0}
+        onContentSizeChange={(_, tall) =>
+          down.current?.scrollTo({ y: Math.max(0, tall - height) / 2, animated: false })
+        }
+      >
+        <ScrollView
+          ref={across}
+          horizontal
+          tabIndex={enlarged ? 0 : undefined}
+          onContentSizeChange={(wide) => across.current?.scrollTo({ x: (wide - frameWidth) / 2, animated: false })}
+        >
+          {shown && (
+            <Image
+              accessible
+              aria-label={file.name}
+              source={{ uri: shown.uri }}
+              style={{ width, height: width / shown.aspectRatio }}
+            />
+          )}
+        </ScrollView>
+      </ScrollView>
+      <Button
+        variant="secondary"
         icon="search"
         label={t(enlarged ? documentTexts.shrink : documentTexts.enlarge)}
+        style={styles.zoom}
         onPress={() => setEnlarged(!enlarged)}
       />
     </View>
@@ -60,5 +69,6 @@ export const DocumentPicture = ({ file, heightShare }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.surface },
+  frame: { borderRadius: radius.md, overflow: 'hidden', backgroundColor: colors.paper },
+  zoom: { position: 'absolute', right: space.xs, bottom: space.xs, backgroundColor: colors.sheet },
 });

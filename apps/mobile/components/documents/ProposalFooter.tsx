@@ -1,15 +1,17 @@
-import { formatQuantity } from '@footprint/core/calculation/workingText';
 import type { Entry } from '@footprint/core/contract/entries';
 import type { Amount } from '@footprint/core/guidance/calculators/types';
 import { sharedOwnFactor } from '@footprint/core/guidance/cardEntries';
 import { rivalsOfBill } from '@footprint/core/guidance/scannedBill';
 import { scanTexts } from '@footprint/core/i18n/scanning';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { addAmounts, attempt, removeEntries } from '@/components/entries/cardEdits';
 import type { CardView } from '@/components/entries/cardView';
 import { RivalQuestion } from '@/components/entries/RivalQuestion';
-import { daysOf } from '@/components/entries/wording';
+import { daysOf, quantityOf } from '@/components/entries/wording';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Column';
+import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { notify } from '@/store/feedback';
 import { useLocale, useTranslate } from '@/store/language';
@@ -42,7 +44,7 @@ export const ProposalFooter = ({ view, proposal, documentId, tried, onRefused, o
     });
     if (!saved) return;
     onSaved();
-    notify(t(scanTexts.added, { quantity: `${formatQuantity(bill.quantity, bill.unit, t)}, ${daysOf(bill, locale)}` }));
+    notify(t(scanTexts.added, { quantity: `${quantityOf(bill, t)}, ${daysOf(bill, locale)}` }));
   };
 
   const submit = (): void => {
@@ -54,7 +56,7 @@ export const ProposalFooter = ({ view, proposal, documentId, tried, onRefused, o
   if (amount && rivals.length > 0 && askedAbout === asShown) {
     return <RivalQuestion rivals={rivals} onSave={(replaced) => save(amount, replaced)} />;
   }
-  // The field at fault may be scrolled out of sight.
+  // On a small phone the date is scrolled out of sight, so its fault, or what will be saved, is repeated here.
   const problem = tried && (outside ?? missing.month ?? missing.date);
   return (
     <>
@@ -63,7 +65,19 @@ export const ProposalFooter = ({ view, proposal, documentId, tried, onRefused, o
           {problem}
         </Txt>
       )}
-      <Button icon="check" label={t(scanTexts.confirm)} onPress={submit} />
+      <Row wrap spread>
+        {amount && (
+          <Column style={styles.part}>
+            <Txt variant="strong">{quantityOf(amount, t)}</Txt>
+            <Txt variant="caption" tone="muted">
+              {[daysOf(amount, locale), fields.site].filter(Boolean).join(' · ')}
+            </Txt>
+          </Column>
+        )}
+        <Button icon="check" label={t(scanTexts.confirm)} style={styles.part} onPress={submit} />
+      </Row>
     </>
   );
 };
+
+const styles = StyleSheet.create({ part: { flexGrow: 1, minWidth: 110, maxWidth: '100%' } });

@@ -58,7 +58,7 @@ export const ScanSheet = ({ view, onClose }: Props): ReactElement => {
     >
       {document ? (
         <>
-          <DocumentPreview file={document} heightShare={0.25} />
+          <DocumentPreview file={document} heightShare={0.27} text={reading.scan?.text} />
           <ReadingNotice {...reading} onRetry={() => read(document.id)} />
           <ProposalFields view={view} proposal={proposal} tried={tried} />
         </>

@@ -39,10 +39,16 @@ export const dropFilesOf = async (userId: string): Promise<void> => {
   if (folder.exists) folder.delete();
 };
 
-/** An address at which `Image` can show these bytes, until `release` is called. */
-export const displayUri = ({ bytes }: DocumentFile): { uri: string; release: () => void } => {
+/** An address at which `Image` can show these bytes, until it is released. */
+export const displayUri = ({ bytes }: DocumentFile): string => {
   const file = new File(Paths.cache, `shown-${newId()}.jpg`);
-  file.create({ overwrite: true });
+  file.create();
   file.write(bytes);
-  return { uri: file.uri, release: () => void (file.exists && file.delete()) };
+  return file.uri;
+};
+
+/** Deletes a working copy, so that no bill lingers in the cache after signing out. */
+export const releaseUri = (uri: string): void => {
+  const file = new File(uri);
+  if (uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
 };

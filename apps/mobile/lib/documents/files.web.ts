@@ -24,7 +24,6 @@ export const dropFile = (key: FileKey): Promise<void> => del(nameOf(key));
 export const dropFilesOf = async (userId: string): Promise<void> =>
   delMany((await keys<string>()).filter((name) => name.startsWith(prefixOf(userId))));
 
-export const displayUri = ({ bytes, mime }: DocumentFile): { uri: string; release: () => void } => {
-  const uri = URL.createObjectURL(blobOf(bytes, mime));
-  return { uri, release: () => URL.revokeObjectURL(uri) };
-};
+export const displayUri = ({ bytes, mime }: DocumentFile): string => URL.createObjectURL(blobOf(bytes, mime));
+
+export const releaseUri = (uri: string): void => URL.revokeObjectURL(uri);

@@ -3,7 +3,7 @@ import { PDF_MIME } from '@footprint/core/report/fileName';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { RequestError } from '../requestError';
-import { bytesAt, type DocumentFile } from './files';
+import { bytesAt, releaseUri, type DocumentFile } from './files';
 
 /** A file as the picker or the camera leaves it. */
 export type Picked = { uri: string; name: string; size?: number };
@@ -49,7 +49,7 @@ const compressed = async (uri: string, original: DocumentFile): Promise<Document
     const image = await context.renderAsync();
     const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     image.release();
-    return { ...original, mime: 'image/jpeg', bytes: await bytesAt(saved.uri) };
+    return { ...original, mime: 'image/jpeg', bytes: await bytesAt(saved.uri).finally(() => releaseUri(saved.uri)) };
   } finally {
     context.release();
   }
