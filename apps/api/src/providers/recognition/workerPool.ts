@@ -120,4 +120,6 @@ export const createWorkerPool = <Job extends Serializable, Result>(options: Pool
 export const serveJobs = <Job, Result>(handle: (job: Job) => Promise<Result>): void => {
   process.on('message', async (job: Job) => process.send?.(await handle(job)));
   process.on('disconnect', () => process.exit());
+  // Ctrl+C reaches the whole process group. The server finishes its requests first, and then ends its workers.
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 };
