@@ -35,6 +35,19 @@ describe('the local recognizer', () => {
     ).toMatchObject(FOUND);
   });
 
+  it('reads a page that is mostly small print', async () => {
+    const term = 'ผู้ใช้ไฟฟ้าสามารถชำระเงินได้ที่สำนักงานทุกแห่ง หรือผ่านธนาคาร Please keep this notice for your records';
+    const page = await printBill({ widthPt: 595, lines: [...electricityBill().lines, ...Array(29).fill(term)] });
+    const outcome = await readPhoto(await photograph(page, { longSidePx: 2400 }));
+    expect(outcome).toMatchObject(FOUND);
+    expect(outcome.scan.text.split('\n').length).toBeLessThan(20);
+  });
+
+  it('reads a close-up, whose letters are as tall as a table rule', async () => {
+    const slip = await printBill({ widthPt: 150, lines: ['Date 15/01/2025', 'Usage 1,250 kWh', 'Total 5,831.50 THB'] });
+    expect(await readPhoto(await photograph(slip, { longSidePx: 2400 }))).toMatchObject(FOUND);
+  });
+
   it('reads a PDF that is only a picture', async () => {
     const scanned = new PDFDocument().image(await photograph(pdf, { desk: 'white' }), { width: 450 });
     scanned.end();

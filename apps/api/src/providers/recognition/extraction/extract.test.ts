@@ -33,6 +33,11 @@ describe('electricity', () => {
   it.each([
     ['a table', [...CITY_HEADING, '15/01/68|48640|40210|8,430|', 'รวมเงินที่ต้องชำระ  39,452.40 บาท'], '8430 kWh'],
     ['a multiplier', [...CITY_HEADING, '15/01/68|1312|1250|2,480|40'], '2480 kWh'],
+    [
+      'charges below an empty multiplier column',
+      [...CITY_HEADING, '15/01/68|48640|40210|8,430|', 'ภาษี 7%||||726.00'],
+      '8430 kWh',
+    ],
     ['a month with no use', [...CITY_HEADING, '15/01/68|1250|1250|0|'], '0 kWh'],
     ['a comma read as a point', [...CITY_HEADING, '15/01/68|48640|40210|8.430|'], '8430 kWh'],
     ['headings too blurred to read', ['ค่าไฟฟ้า', 'xx|yy|zz', '48640|40210|8430'], '8430 kWh'],

@@ -12,7 +12,9 @@ const SURE = 85;
 const impliedMultipliers = (figures: Figure[], kind: BillKind): string[] => {
   // A water meter counts cubic metres even where the bill prints litres.
   if (kind === 'water') return ['1', '1000'];
-  return figures.some(({ role, amount }) => role === 'multiplier' && amount.greaterThan(1)) ? [] : ['1'];
+  return figures.some(({ role, amount }) => role === 'multiplier' && amount.isInteger() && amount.greaterThan(1))
+    ? []
+    : ['1'];
 };
 
 const claimOf = (figure: Figure, figures: Figure[], kind: BillKind): Claim | null => {

@@ -119,7 +119,8 @@ const valuesInRow = (rows: ReadCell[][], row: number, inHistory: (cell: Cell) =>
       const heading = headingOver(rows, row, cell);
       const { confidence } = cell;
       values.push({ form, text, row, confidence, label, suffix, stub, heading, inSeries, inHistory: inHistory(cell) });
-      words = '';
+      // In "ภาษี 7%  726.63" the label is the sum's too.
+      words = form === 'code' && text.endsWith('%') ? label : '';
     });
   });
   return values;

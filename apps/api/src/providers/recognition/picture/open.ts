@@ -1,4 +1,6 @@
 import sharp from 'sharp';
+import { blotsIn, lettersAmong } from './blots';
+import { eraseSurroundings } from './clutter';
 import { imageOf, LONG_SIDE_PX, pictureOf, type Picture } from './picture';
 
 const EDGE_PX = 5;
@@ -33,8 +35,22 @@ const whitenPaper = async (picture: Picture): Promise<Picture> => {
   return pictureOf(imageOf({ data, width, height }).linear(gain, -black * gain));
 };
 
+/** Above this, a letter's stem would pass for a rule, and its body for a shadow. */
+const LARGEST_LETTER_PX = 40;
+const GOOD_LETTER_PX = 26;
+const MOST_ENLARGED = 2;
+
 /** Opens a photo or scan the way up that its EXIF says, as dark print on white. */
 export const openPicture = async (bytes: Uint8Array): Promise<Picture> => {
   const image = sharp(bytes, { failOn: 'error' }).rotate().flatten({ background: 'white' });
-  return whitenPaper(await pictureOf(image.resize(LONG_SIDE_PX, LONG_SIDE_PX, { fit: 'inside' })));
+  const { width, height } = await image.metadata();
+  const cleanedAt = async (longSidePx: number): Promise<Picture> => {
+    const picture = await whitenPaper(await pictureOf(image.clone().resize(longSidePx, longSidePx, { fit: 'inside' })));
+    eraseSurroundings(picture);
+    return picture;
+  };
+  const longSidePx = Math.min(LONG_SIDE_PX, MOST_ENLARGED * Math.max(width, height));
+  const picture = await cleanedAt(longSidePx);
+  const { letterPx = 0 } = lettersAmong(blotsIn(picture));
+  return letterPx > LARGEST_LETTER_PX ? cleanedAt(Math.ceil((longSidePx * GOOD_LETTER_PX) / letterPx)) : picture;
 };

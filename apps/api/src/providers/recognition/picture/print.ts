@@ -1,3 +1,5 @@
+import { blotsIn, erase, lettersAmong, type Blot } from './blots';
+import { smallPrintIn } from './clutter';
 import { imageOf, INK, LONG_SIDE_PX, pictureOf, type Picture } from './picture';
 
 /** Whitens table rules and the paper's edge, which Tesseract takes for letters or lets spoil a line. */
@@ -22,42 +24,6 @@ const eraseRules = ({ data, width, height }: Picture, shortestPx: number): void 
   sweep(width, height, 1, width);
 };
 
-/** Touching pixels of ink: a letter, a mark or a blemish. */
-type Blot = { pixels: Int32Array; left: number; top: number; width: number; height: number };
-
-const blotsIn = ({ data, width }: Picture): Blot[] => {
-  const seen = new Uint8Array(data.length);
-  const queue = new Int32Array(data.length);
-  const blots: Blot[] = [];
-  let end = 0;
-  const visit = (index: number): void => {
-    if (seen[index] !== 0 || (data[index] as number) >= INK) return;
-    seen[index] = 1;
-    queue[end++] = index;
-  };
-  for (let seed = 0; seed < data.length; seed++) {
-    const start = end;
-    visit(seed);
-    if (end === start) continue;
-    const top = (seed / width) | 0;
-    let [left, right, bottom] = [width, 0, top];
-    for (let next = start; next < end; next++) {
-      const index = queue[next] as number;
-      left = Math.min(left, index % width);
-      right = Math.max(right, index % width);
-      bottom = Math.max(bottom, (index / width) | 0);
-      visit(index - 1);
-      visit(index + 1);
-      visit(index - width);
-      visit(index + width);
-    }
-    blots.push({ pixels: queue.subarray(start, end), left, top, width: right - left + 1, height: bottom - top + 1 });
-  }
-  return blots;
-};
-
-const SMALLEST_LETTER_PX = 8;
-const FEWEST_LETTERS = 6;
 const MOST_COMPARED = 1500;
 
 /** A letter's nearest neighbour is the next in its line, so on a page that lies sideways it is above or below. */
@@ -83,15 +49,16 @@ export type Print = { picture: Picture; letterPx: number; sideways: boolean };
 export const isolatePrint = async (page: Picture): Promise<Print | null> => {
   eraseRules(page, LONG_SIDE_PX / 32);
   const blots = blotsIn(page);
-  const letters = blots.filter(({ width, height }) => height >= SMALLEST_LETTER_PX && width > height / 3);
-  const letterPx = letters.map(({ height }) => height).sort((a, b) => a - b)[Math.floor(letters.length * 0.6)];
-  if (!letterPx || letters.length < FEWEST_LETTERS) return null;
-  for (const { pixels, width, height } of blots) {
+  const { letters, letterPx } = lettersAmong(blots);
+  if (!letterPx) return null;
+  for (const blot of blots) {
+    const { pixels, width, height } = blot;
     const [long, short] = [Math.max(width, height), Math.min(width, height)];
     const isStroke = long > 1.7 * letterPx && short < 0.3 * letterPx;
     const isPatch = short > 1.3 * letterPx && pixels.length > 0.6 * short * long;
-    if (height > 3.5 * letterPx || isStroke || isPatch) for (const index of pixels) page.data[index] = 255;
+    if (height > 3.5 * letterPx || isStroke || isPatch) erase(page, blot);
   }
+  for (const blot of smallPrintIn(blots, letters, letterPx)) erase(page, blot);
   const span = (low: (blot: Blot) => number, high: (blot: Blot) => number, limit: number): [number, number] => {
     const from = Math.max(0, letters.reduce((least, blot) => Math.min(least, low(blot)), limit) - letterPx);
     const to = Math.min(limit, letters.reduce((most, blot) => Math.max(most, high(blot)), 0) + letterPx);
