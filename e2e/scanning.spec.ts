@@ -139,12 +139,17 @@ test('a scan with no quantity leaves it blank, and one in another unit leaves th
   await expect.poll(step.filled).toMatchObject([{ quantity: '33.4', unit: 'L', from: '2025-01-15', to: '2025-01-15' }]);
 });
 
-test('a reading that comes late does not overwrite what she typed', async ({ page, owner }) => {
+test('a failed reading gets a notice, and a late one does not overwrite what she typed', async ({ page, owner }) => {
   const step = await openCard(page, owner);
   let answer = () => {};
   const typed = new Promise<void>((resolve) => (answer = resolve));
   await page.route('**/ai/ocr', (route) => typed.then(() => route.continue()));
+  const busy = { status: 429, json: { error: { code: 'recognition_busy', message: '' } } };
+  await page.route('**/ai/ocr', (route) => route.fulfill(busy), { times: 1 });
   await step.scan(await billPdf());
+  await expect(step.sheet).toContainText('The reader is busy.');
+  await step.button('Try again').click();
+  await expect(step.sheet).toContainText('Reading the document');
   await step.quantity.fill('1205');
   answer();
   await expect(step.sheet.getByLabel('Date on the bill', { exact: true })).toHaveValue('15 Jan 2025');
