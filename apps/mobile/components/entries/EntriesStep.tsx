@@ -87,6 +87,7 @@ export const EntriesStep = (): ReactElement => {
             assessmentId={id}
             cardKey={key}
             byMonth={byMonth.includes(key)}
+            sought={target?.cardKey === key}
             open={open}
             onMonthsDone={closeMonths}
           />

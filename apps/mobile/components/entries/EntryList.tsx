@@ -62,7 +62,11 @@ export const EntryList = ({ view: { at, card, entries, frame }, open }: Props): 
             onPress={() => setPage(page - 1)}
           />
           <Txt variant="caption" tone="muted" aria-live="polite">
-            {t(entryTexts.pageOf, { first: page * PAGE + 1, last: page * PAGE + rows.length, all: shown.length })}
+            {t(entryTexts.pageOf, {
+              first: page * PAGE + 1,
+              last: page * PAGE + rows.length,
+              all: formatExact(String(shown.length)),
+            })}
           </Txt>
           <IconButton
             icon="next"

@@ -13,6 +13,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { useLocale, useTranslate } from '@/store/language';
 import type { MonthQuantity } from './cardEdits';
+import { textWidth } from './textWidth';
 
 type Props = MonthCell & {
   /** The grid's unit. A month that was entered in another keeps it, and says so. */
@@ -61,4 +62,4 @@ export const MonthField = memo(({ unit: gridUnit, onType, onPaste, onOpen, ...ce
   );
 });
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: 96, maxWidth: '50%' } });
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: textWidth(96) } });

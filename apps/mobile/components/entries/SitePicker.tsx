@@ -2,6 +2,7 @@ import { LIMITS } from '@footprint/core/contract/limits';
 import { siteKey } from '@footprint/core/guidance/coverage';
 import { billTexts, entryTexts, monthTexts } from '@footprint/core/i18n/stepEntry';
 import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
@@ -10,6 +11,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import { TextLink } from '@/components/ui/TextLink';
 import { useTranslate } from '@/store/language';
+import { textWidth } from './textWidth';
 
 type Props = {
   /** The card's site names, one a line. */
@@ -30,7 +32,7 @@ export const SitePicker = memo(({ known, value, onChange }: Props): ReactElement
   return (
     <Row spread wrap>
       {options.length > 0 && (
-        <Column grow>
+        <Column style={styles.select}>
           <SelectField
             hideLabel
             label={t(billTexts.site)}
@@ -59,3 +61,5 @@ export const SitePicker = memo(({ known, value, onChange }: Props): ReactElement
     </Row>
   );
 });
+
+const styles = StyleSheet.create({ select: { flexGrow: 1, flexBasis: textWidth(120) } });

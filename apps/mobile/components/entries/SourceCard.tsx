@@ -1,8 +1,9 @@
-import { followsOthers } from '@footprint/core/calculation/card';
+import { followsOthers, isEmpty } from '@footprint/core/calculation/card';
 import { isPlain } from '@footprint/core/guidance/cardEntries';
-import { categoryTexts } from '@footprint/core/i18n/terms';
+import { categoryTexts, terms } from '@footprint/core/i18n/terms';
 import { memo, useCallback, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { useTranslate } from '@/store/language';
 import { space } from '@/theme';
@@ -21,12 +22,14 @@ type Props = {
   assessmentId: string;
   cardKey: string;
   byMonth: boolean;
+  /** Review sent the user here, so an empty card says what it needs. */
+  sought: boolean;
   open: Open;
   onMonthsDone: (key: string) => void;
 };
 
 export const SourceCard = memo(
-  ({ assessmentId, cardKey: key, byMonth, open, onMonthsDone }: Props): ReactElement | null => {
+  ({ assessmentId, cardKey: key, byMonth, sought, open, onMonthsDone }: Props): ReactElement | null => {
     const t = useTranslate();
     const view = useCardView(assessmentId, key);
     const closeMonths = useCallback(() => onMonthsDone(key), [onMonthsDone, key]);
@@ -38,6 +41,7 @@ export const SourceCard = memo(
     const name = source.categories.length > 1 ? `${t(source.name)}, ${t(categoryTexts[category])}` : t(source.name);
     const result = (
       <>
+        {sought && isEmpty(card) && !inGrid && <Notice tone="warning" message={t(terms.enterOrRemove)} />}
         {!frame.locked && <StaleNotice view={view} />}
         <CardWorking view={view} />
       </>
