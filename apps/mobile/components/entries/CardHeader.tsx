@@ -65,7 +65,8 @@ export const CardHeader = ({ view: { at, card, entries, frame } }: Props): React
           <Txt variant="caption" tone="muted" grow>
             {facts.filter(Boolean).join(' · ')}
           </Txt>
-          {last && !frame.locked && <SaveMark assessmentId={at.assessmentId} entryIds={card.entryIds} />}
+          {/* Edits are saved and sent in order, so the last one speaks for the card. */}
+          {last && !frame.locked && <SaveMark assessmentId={at.assessmentId} entryIds={[last.id]} />}
         </Row>
       </Column>
     </Row>

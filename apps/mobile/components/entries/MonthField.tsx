@@ -12,8 +12,8 @@ import { NumberField } from '@/components/ui/NumberField';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { useLocale, useTranslate } from '@/store/language';
+import { textWidth } from '@/theme';
 import type { MonthQuantity } from './cardEdits';
-import { textWidth } from './textWidth';
 
 type Props = MonthCell & {
   /** The grid's unit. A month that was entered in another keeps it, and says so. */

@@ -11,7 +11,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { TextField } from '@/components/ui/TextField';
 import { TextLink } from '@/components/ui/TextLink';
 import { useTranslate } from '@/store/language';
-import { textWidth } from './textWidth';
+import { textWidth } from '@/theme';
 
 type Props = {
   /** The card's site names, one a line. */
