@@ -1,3 +1,4 @@
+import { cardKey } from '../../calculation/card';
 import { Exact, product, quotient } from '../../calculation/decimal';
 import { toBaseOf } from '../../calculation/line';
 import { ELECTRICITY } from '../../catalog/catalog';
@@ -14,7 +15,7 @@ export type Fix = { label: string } & (
   | { kind: 'open'; cardKey: string; entryId?: string; tool?: string }
   | { kind: 'change'; entryIds: string[]; patch: Partial<Pick<EntryInput, 'quantity' | 'unit' | 'ownFactor'>> }
   | { kind: 'remove'; entryIds: string[] }
-  | { kind: 'add'; factorId: string; category: Category | null }
+  | { kind: 'add' | 'removeSource'; cardKey: string }
   | { kind: 'question'; questionId?: string }
   | { kind: 'period' }
 );
@@ -141,7 +142,8 @@ const removeEach =
       entryIds: [entry.id],
     }));
 
-const removeSource = remove(texts.removeSource, ({ card }) => card?.entryIds ?? []);
+const removeSource: Offer = ({ card, t }) =>
+  card ? [{ kind: 'removeSource', label: t(texts.removeSource), cardKey: card.key }] : [];
 
 const catalogFactor: Offer = ({ entries, t }) => [
   { kind: 'change', label: t(texts.catalogFactor), entryIds: idsOf(entries), patch: { ownFactor: null } },
@@ -158,7 +160,9 @@ const earlierGridFactor: Offer = ({ inventory, t }) => {
 
 const add: Offer = ({ source, details, t }) => {
   const category = (details.category ?? null) as Category | null;
-  return source ? [{ kind: 'add', label: t(texts.add, { name: t(source.name) }), factorId: source.id, category }] : [];
+  return source
+    ? [{ kind: 'add', label: t(texts.add, { name: t(source.name) }), cardKey: cardKey(source, category) }]
+    : [];
 };
 
 const question: Offer = ({ details: { questionId }, t }) => [

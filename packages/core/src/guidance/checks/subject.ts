@@ -1,7 +1,7 @@
 import type { Card } from '../../calculation/card';
 import { formatDate, formatRange } from '../../calculation/dateText';
 import { formatQuantity } from '../../calculation/workingText';
-import { sourcesFor } from '../../catalog/catalog';
+import { findCatalog, latestCatalog } from '../../catalog/catalog';
 import type { Source } from '../../catalog/types';
 import type { Inventory } from '../../contract/assessments';
 import type { Entry } from '../../contract/entries';
@@ -20,6 +20,10 @@ export type Subject = {
   entries: Entry[];
 };
 
+/** Only its name and id are read. A finalized assessment may name a catalog that this release lacks. */
+const absentSource = ({ factorId }: Finding, { assessment }: Inventory): Source | undefined =>
+  (findCatalog(assessment.factorVersion) ?? latestCatalog()).sources.find(({ id }) => id === factorId);
+
 const indexes = new WeakMap<Inventory['entries'], Map<string, Entry>>();
 
 export const subjectOf = (finding: Finding, inventory: Inventory, locale: Locale): Subject => {
@@ -32,7 +36,7 @@ export const subjectOf = (finding: Finding, inventory: Inventory, locale: Locale
     t: translators[locale],
     details: finding.details ?? {},
     card,
-    source: card?.source ?? sourcesFor(inventory.assessment).get(finding.factorId ?? ''),
+    source: card?.source ?? absentSource(finding, inventory),
     entries: (finding.entryIds ?? []).flatMap((id) => byId.get(id) ?? []),
   };
 };
@@ -40,10 +44,15 @@ export const subjectOf = (finding: Finding, inventory: Inventory, locale: Locale
 export const quantityOf = ({ quantity, unit }: Pick<Entry, 'quantity' | 'unit'>, t: Translate): string =>
   quantity !== null && unit !== null ? formatQuantity(quantity, unit, t) : '';
 
-/** "8,430 kWh (Plant, Mar 2026)". */
-export const describeBill = (entry: Entry, locale: Locale): string => {
+/** "Plant, Mar 2026", or nothing for a total with no site. */
+export const describeWhere = (entry: Entry, locale: Locale): string => {
   const dates = datesOf(entry);
   const when = dates && (dates.from === dates.to ? formatDate(dates.from, locale) : formatRange(dates, locale));
-  const which = [entry.site, when].filter(Boolean).join(', ');
-  return quantityOf(entry, translators[locale]) + (which && ` (${which})`);
+  return [entry.site, when].filter(Boolean).join(', ');
+};
+
+/** "8,430 kWh (Plant, Mar 2026)". */
+export const describeBill = (entry: Entry, locale: Locale): string => {
+  const where = describeWhere(entry, locale);
+  return quantityOf(entry, translators[locale]) + (where && ` (${where})`);
 };

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { colors } from '@/theme';
+
+type Props = { slices: readonly { color: string; value: number }[]; size: number; children: ReactNode };
+
+const THICKNESS = 14;
+const GAP = 3;
+/** A slice that is not zero stays visible. */
+const LEAST_ARC = 2;
+
+/** Only a picture: the figures must stand beside it as text. */
+export const Donut = ({ slices, size, children }: Props): ReactElement => {
+  const centre = size / 2;
+  const ring = { cx: centre, cy: centre, r: centre - THICKNESS / 2, fill: 'none', strokeWidth: THICKNESS };
+  const circumference = 2 * Math.PI * ring.r;
+  const drawn = slices.filter(({ value }) => value > 0);
+  const total = drawn.reduce((sum, { value }) => sum + value, 0);
+  const gap = drawn.length > 1 ? GAP : 0;
+  const room = circumference - drawn.length * (gap + LEAST_ARC);
+  const arcs = drawn.map(({ value }) => LEAST_ARC + (room * value) / total);
+  return (
+    <View style={[styles.donut, { width: size, height: size }]}>
+      <View aria-hidden style={styles.ring}>
+        <Svg width={size} height={size}>
+          {drawn.length === 0 && <Circle {...ring} stroke={colors.track} />}
+          {drawn.map(({ color }, index) => (
+            <Circle
+              key={color}
+              {...ring}
+              stroke={color}
+              strokeDasharray={[arcs[index] ?? 0, circumference]}
+              strokeDashoffset={-arcs.slice(0, index).reduce((start, arc) => start + arc + gap, gap / 2)}
+            />
+          ))}
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  donut: { alignItems: 'center', justifyContent: 'center' },
+  // A circle's stroke starts at three o'clock.
+  ring: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },
+});

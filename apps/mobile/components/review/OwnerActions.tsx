@@ -1,0 +1,73 @@
+import type { Assessment } from '@footprint/core/contract/assessments';
+import { allows } from '@footprint/core/contract/status';
+import { errorTexts } from '@footprint/core/i18n/errors';
+import { finalizeTexts } from '@footprint/core/i18n/stepReview';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { TextLink } from '@/components/ui/TextLink';
+import { Txt } from '@/components/ui/Txt';
+import { errorCodeOf } from '@/lib/requestError';
+import { useOnline } from '@/store/connection';
+import { deleteAssessment, reopen } from '@/store/edits';
+import { confirm, notify } from '@/store/feedback';
+import { useTranslate } from '@/store/language';
+import { useSession } from '@/store/session';
+
+type Props = { assessment: Assessment; onDeleted: () => void };
+
+/** Reopening and deleting, while the status allows them. */
+export const OwnerActions = ({ assessment: { id, status, title }, onDeleted }: Props): ReactElement | null => {
+  const t = useTranslate();
+  const online = useOnline();
+  const owner = useSession(({ role }) => role === 'owner');
+  const [busy, setBusy] = useState(false);
+  if (!owner || !allows(status, 'delete')) return null;
+
+  const ask = async (question: Parameters<typeof confirm>[0], action: () => Promise<void>): Promise<void> => {
+    if (!(await confirm(question))) return;
+    setBusy(true);
+    await action().catch((error: unknown) => notify(t(errorTexts[errorCodeOf(error)]), { tone: 'danger' }));
+    setBusy(false);
+  };
+  const askToReopen = (): Promise<void> =>
+    ask(
+      {
+        title: t(finalizeTexts.reopenTitle),
+        message: t(finalizeTexts.reopenMessage),
+        confirmLabel: t(finalizeTexts.reopen),
+      },
+      () => reopen(id).then(() => router.setParams({ readOnly: undefined })),
+    );
+  const askToDelete = (): Promise<void> =>
+    ask(
+      {
+        title: t(finalizeTexts.deleteTitle, { title }),
+        message: t(finalizeTexts.deleteMessage),
+        confirmLabel: t(finalizeTexts.deleteConfirm),
+        destructive: true,
+      },
+      () => deleteAssessment(id).then(onDeleted),
+    );
+
+  const disabled = !online || busy;
+  return (
+    <>
+      {allows(status, 'reopen') && (
+        <Button
+          variant="secondary"
+          icon="reopen"
+          label={t(finalizeTexts.reopen)}
+          disabled={disabled}
+          onPress={askToReopen}
+        />
+      )}
+      <TextLink centered tone="danger" label={t(finalizeTexts.delete)} disabled={disabled} onPress={askToDelete} />
+      {!online && (
+        <Txt variant="caption" tone="muted" align="center">
+          {t(finalizeTexts.manageOffline)}
+        </Txt>
+      )}
+    </>
+  );
+};
