@@ -145,7 +145,8 @@ test('she pastes a row, estimates the lost months, and later finds a bill', asyn
   await expectAccessible(page);
   await step.press('Done');
 
-  await step.calculate('electricity', 'missing_months');
+  await card.getByRole('button', { name: /^Estimate/ }).click();
+  await step.press('Save');
   await expect(card).toContainText('101,160 kWh × 0.4750 kg/kWh = 48,051 kg');
   await expect(step.card('electricity_upstream')).toContainText('101,160 kWh × 0.0812 kg/kWh = 8,214.192 kg');
 
@@ -191,6 +192,12 @@ test('a calculator keeps its working until she types over it', async ({ page, ow
     await expect(step.total).toHaveText('7.91 tCO₂e');
   });
 
+  await test.step('pounds of refrigerant are questioned', async () => {
+    await step.typeTotal('refrigerant_r22', '2', 'lb');
+    await expect(step.card('refrigerant_r22')).toContainText('pressure');
+    await step.typeTotal('refrigerant_r22', '2', 'kg');
+  });
+
   await test.step('a straddling bill counts its share, and reopens as it was printed', async () => {
     await step.calculate(
       'electricity',
@@ -220,9 +227,10 @@ test('a calculator keeps its working until she types over it', async ({ page, ow
   });
 });
 
-test('a member sees who last edited a card', async ({ page, owner }) => {
-  const { step3 } = await draftWith(owner, [electricity('100')]);
-  await openAs(page, await newMember(owner), step3, 'th');
+test('a member sees who last edited a card, and what an empty one needs', async ({ page, owner }) => {
+  const { step3 } = await draftWith(owner, [electricity('100'), { factorId: 'water_mwa' }]);
+  await openAs(page, await newMember(owner), `${step3}?card=water_mwa`, 'th');
+  await expect(page.getByText('กรอกค่าหรือลบแหล่งนี้ออก')).toBeInViewport();
   await expect(entriesPage(page, 'th').card('electricity')).toContainText('Owner แก้ไขวันนี้');
 });
 

@@ -2,6 +2,7 @@ import { publishedInventory, publishedPeriod } from '../packages/core/test/cases
 import { entriesPage } from './support/entries';
 import { expect, openAs, test } from './support/fixtures';
 import { draftWith } from './support/seeding';
+import { stepReview } from './support/stepReview';
 
 test('Maejo University’s published inventory, typed month by month, finalizes at its published total', async ({
   page,
@@ -18,5 +19,9 @@ test('Maejo University’s published inventory, typed month by month, finalizes 
     await step.typeMonths(factorId, monthly.split(' '), factorId === 'paper_office' ? unit : undefined);
   }
   await expect(step.total).toHaveText('220.99 tCO₂e');
-  await expect.poll(() => owner.ok('GET', path)).toMatchObject(published);
+  await step.review();
+  const review = stepReview(page);
+  await review.finalize();
+  await expect(review.total).toHaveText('220.99');
+  expect(await owner.ok('GET', path)).toMatchObject({ ...published, status: 'finalized' });
 });

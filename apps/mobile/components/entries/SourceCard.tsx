@@ -3,6 +3,7 @@ import { isPlain } from '@footprint/core/guidance/cardEntries';
 import { categoryTexts, terms } from '@footprint/core/i18n/terms';
 import { memo, useCallback, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { CardFindings } from '@/components/data/CardFindings';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { useTranslate } from '@/store/language';
@@ -43,6 +44,7 @@ export const SourceCard = memo(
       <>
         {sought && isEmpty(card) && !inGrid && <Notice tone="warning" message={t(terms.enterOrRemove)} />}
         {!frame.locked && <StaleNotice view={view} />}
+        <CardFindings assessmentId={assessmentId} cardKey={key} />
         <CardWorking view={view} />
       </>
     );
