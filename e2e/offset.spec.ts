@@ -14,7 +14,8 @@ test('an owner offsets 12,300 kg as 13 t, is declined, pays, and opens the certi
   const { id, path } = await newFinalized(owner);
   const sent: string[] = [];
   page.on('request', (request) => sent.push(`${request.url()} ${request.postData()}`));
-  await openAs(page, owner, `/assessment/${id}/offset`);
+  await openAs(page, owner, `/assessment/${id}/review`);
+  await button(page, 'Offset').click();
 
   await test.step('Neutral is 13 t and cannot be edited', async () => {
     await expect(page.getByRole('radio', { name: /Carbon Neutral/ })).toBeChecked();
