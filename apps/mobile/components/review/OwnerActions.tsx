@@ -1,16 +1,14 @@
 import type { Assessment } from '@footprint/core/contract/assessments';
 import { allows } from '@footprint/core/contract/status';
-import { errorTexts } from '@footprint/core/i18n/errors';
 import { finalizeTexts } from '@footprint/core/i18n/stepReview';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useConfirmedAction } from '@/components/forms/useConfirmedAction';
 import { Button } from '@/components/ui/Button';
 import { TextLink } from '@/components/ui/TextLink';
 import { Txt } from '@/components/ui/Txt';
-import { errorCodeOf } from '@/lib/requestError';
 import { useOnline } from '@/store/connection';
 import { deleteAssessment, reopen } from '@/store/edits';
-import { confirm, notify } from '@/store/feedback';
 import { useTranslate } from '@/store/language';
 import { useSession } from '@/store/session';
 
@@ -21,34 +19,27 @@ export const OwnerActions = ({ assessment: { id, status, title }, onDeleted }: P
   const t = useTranslate();
   const online = useOnline();
   const owner = useSession(({ role }) => role === 'owner');
+  const run = useConfirmedAction();
   const [busy, setBusy] = useState(false);
   if (!owner || !allows(status, 'delete')) return null;
 
-  const ask = async (question: Parameters<typeof confirm>[0], action: () => Promise<void>): Promise<void> => {
-    if (!(await confirm(question))) return;
+  const whileBusy = (call: Promise<void>): Promise<void> => {
     setBusy(true);
-    await action().catch((error: unknown) => notify(t(errorTexts[errorCodeOf(error)]), { tone: 'danger' }));
-    setBusy(false);
+    return call.finally(() => setBusy(false));
   };
   const askToReopen = (): Promise<void> =>
-    ask(
-      {
-        title: t(finalizeTexts.reopenTitle),
-        message: t(finalizeTexts.reopenMessage),
-        confirmLabel: t(finalizeTexts.reopen),
-      },
-      () => reopen(id).then(() => router.setParams({ readOnly: undefined })),
-    );
+    run(() => whileBusy(reopen(id)).then(() => router.setParams({ readOnly: undefined })), {
+      title: t(finalizeTexts.reopenTitle),
+      message: t(finalizeTexts.reopenMessage),
+      confirmLabel: t(finalizeTexts.reopen),
+      destructive: false,
+    });
   const askToDelete = (): Promise<void> =>
-    ask(
-      {
-        title: t(finalizeTexts.deleteTitle, { title }),
-        message: t(finalizeTexts.deleteMessage),
-        confirmLabel: t(finalizeTexts.deleteConfirm),
-        destructive: true,
-      },
-      () => deleteAssessment(id).then(onDeleted),
-    );
+    run(() => whileBusy(deleteAssessment(id)).then(onDeleted), {
+      title: t(finalizeTexts.deleteTitle, { title }),
+      message: t(finalizeTexts.deleteMessage),
+      confirmLabel: t(finalizeTexts.deleteConfirm),
+    });
 
   const disabled = !online || busy;
   return (

@@ -63,7 +63,7 @@ export const refrigerantPounds: CardCheck = ({ card, kind, sites }) => {
 export const wholeCharge: CardCheck = ({ card, sites }) =>
   entriesOf(sites.flat()).flatMap((entry) => {
     const charge = entry.working?.inputs.charge ?? '';
-    const refilled = !decimalProblem(charge, QUANTITY) && new Exact(charge).equals(entry.quantity ?? 0);
+    const refilled = !decimalProblem(charge, QUANTITY) && new Exact(charge).lte(entry.quantity ?? 0);
     return refilled ? [raise('wholeCharge', { card, entries: [entry] })] : [];
   });
 

@@ -9,6 +9,8 @@ import type { Finding } from '../../contract/responses';
 import { defineTexts, type Locale } from '../../i18n/text';
 import { unitTexts } from '../../i18n/units';
 import { differenceTexts, type Difference } from '../change';
+import { QUESTIONS } from '../questions/questions';
+import type { Question } from '../questions/types';
 import { fixesFor, type Fix } from './fixes';
 import { kindOfFinding } from './raise';
 import { describeBill, quantityOf, subjectOf, type Subject } from './subject';
@@ -58,6 +60,9 @@ const amountOf = (figure: string | undefined, { source, t }: Subject, digits?: n
 const factorOf = (factor: string | undefined, { source, t }: Subject): string =>
   source && factor ? formatFactor(factor, source, t) : '';
 
+const questionOf = ({ details }: Subject): Question | undefined =>
+  QUESTIONS.find(({ id }) => id === details.questionId);
+
 /** What each placeholder of the wording stands for. Any other is a detail, printed as it is. */
 const VALUES: Record<string, (subject: Subject) => string> = {
   bill: ({ entries: [entry], locale }) => (entry ? describeBill(entry, locale) : ''),
@@ -103,6 +108,8 @@ const VALUES: Record<string, (subject: Subject) => string> = {
   since: ({ details, locale }) => formatDate(details.since ?? '', locale),
   differences: ({ details, t }) =>
     ((details.differences ?? '').split(',') as Difference[]).map((each) => t(differenceTexts[each])).join(' '),
+  question: (subject) => subject.t(questionOf(subject)?.ask ?? texts.assessment),
+  whomToAsk: (subject) => subject.t(questionOf(subject)?.whomToAsk ?? { en: '', th: '' }),
   hint: ({ source, t }) => t(source?.id === ELECTRICITY ? texts.timeBands : texts.packs),
 };
 
@@ -114,7 +121,7 @@ export const explainFinding = (finding: Finding, inventory: Inventory, locale: L
   const names = [...(title[locale] + why[locale]).matchAll(/%\{(\w+)\}/g)].map(([, name = '']) => name);
   const values = Object.fromEntries(names.map((name) => [name, VALUES[name]?.(subject) ?? details[name] ?? '']));
   return {
-    subject: t(source?.name ?? texts.assessment),
+    subject: t(source?.name ?? questionOf(subject)?.subject ?? texts.assessment),
     title: t(title, values),
     why: t(why, values),
     fixes: inventory.final ? [] : fixesFor(kind, subject),

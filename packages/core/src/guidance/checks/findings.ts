@@ -2,7 +2,7 @@ import type { Card } from '../../calculation/card';
 import type { Inventory } from '../../contract/assessments';
 import type { Entry } from '../../contract/entries';
 import type { Decision, Finding } from '../../contract/responses';
-import { expectedSources } from './absent';
+import { expectedSources, unsureAnswers } from './absent';
 import {
   certificatesAboveUse,
   earlyPeriod,
@@ -28,7 +28,7 @@ const CARD_CHECKS: CardCheck[] = [
 
 const INVENTORY_CHECKS: InventoryCheck[] = [
   ...[sameFile, fuelAndDistance, twoSources, largeTopUps, certificatesAboveUse, earlyPeriod],
-  ...[againstLastPeriod, droppedSources, unlikePeriods, expectedSources],
+  ...[againstLastPeriod, droppedSources, unlikePeriods, expectedSources, unsureAnswers],
 ];
 
 /** One slip is reported once: a finding gives way to another on its card that says more exactly what is wrong. */

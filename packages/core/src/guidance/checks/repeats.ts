@@ -7,11 +7,19 @@ import { raise } from './raise';
 /** With no site named, a figure under a tenth of another is a second meter rather than the same use again. */
 const SECOND_METER_TIMES = 10;
 
+/** Calculators that are run once for each route, group, unit or product, so that their results add up. */
+const ITEMISING = new Set([
+  ...['flights', 'trips', 'commuting', 'freight', 'room_nights', 'home_hours', 'people_days'],
+  ...['count_size', 'top_up', 'fertiliser', 'own_share', 'lifetime_use'],
+]);
+
 /** Fuel, trips and purchases are listed one by one, and the note or the working says which is which. */
 const labelOf = ({ entry }: Bill): string => JSON.stringify([entry.note.trim(), entry.working?.inputs]);
 
+const isGuess = (bill: Bill): boolean => bill.entry.working?.estimated ?? false;
+
 const sameFigures = ({ metered }: Ledger, site: Bill[]): Bill[][] =>
-  groupsOf(site, (bill) => [bill.from, bill.to, bill.amount.toFixed(), metered || labelOf(bill)].join());
+  groupsOf(site, (bill) => [bill.from, bill.to, bill.amount.toFixed(), isGuess(bill), metered || labelOf(bill)].join());
 
 /** Three or more alike with no dates are a flat monthly figure, typed once for each month. */
 const isDuplicate = (group: Bill[]): boolean => group.length === 2 || (group.length > 2 && !!group[0]?.entry.from);
@@ -24,9 +32,8 @@ const mayBeTheSameUse = (a: Bill, b: Bill): boolean => {
 
 const largestOf = (bills: Bill[]): Bill => bills.reduce((most, bill) => (bill.amount.gt(most.amount) ? bill : most));
 
-const totalsCountedTwice = ({ card, kind, metered }: Ledger, site: Bill[]): Finding[] => {
-  const itemised = kind === 'flights' || kind === 'travel' || kind === 'commuting' || kind === 'freight';
-  const totals = site.filter((bill) => bill.isTotal && !(itemised && bill.entry.working));
+const totalsCountedTwice = ({ card, metered }: Ledger, site: Bill[]): Finding[] => {
+  const totals = site.filter((bill) => bill.isTotal && !ITEMISING.has(bill.entry.working?.calculator ?? ''));
   const dated = site.filter((bill) => !bill.isTotal);
   if (totals.length === 0) return [];
   const largest = largestOf(totals);
@@ -38,8 +45,6 @@ const totalsCountedTwice = ({ card, kind, metered }: Ledger, site: Bill[]): Find
   const isList = !metered && (totals.length > 2 || new Set(totals.map(({ entry }) => entry.note.trim())).size > 1);
   return rivals.length > 0 && !isList ? [raise('twoTotals', { card, entries: entriesOf([largest, ...rivals]) })] : [];
 };
-
-const isGuess = (bill: Bill): boolean => bill.entry.working?.estimated ?? false;
 
 /** Bills often share the day of the reading, so an overlap counts from half of the shorter one. */
 const overlap = (a: Bill, b: Bill): boolean => {

@@ -162,7 +162,7 @@ export const findingWording: Record<FindingKind, Wording> = {
     ],
   ),
   wholeCharge: wording(
-    ['%{bill} is all the gas that the system holds.', '%{bill} เท่ากับน้ำยาทั้งหมดที่เครื่องบรรจุได้'],
+    ['%{bill} is as much gas as the whole system holds.', '%{bill} มากเท่ากับน้ำยาทั้งหมดที่เครื่องบรรจุได้'],
     [
       'Count only what was added, as on the service report. The figure on the plate is right only if the system lost everything.',
       'ให้นับเฉพาะที่ช่างเติมตามใบงาน ตัวเลขบนป้ายเครื่องจะใช้ได้ก็ต่อเมื่อน้ำยารั่วออกจนหมด',
@@ -266,8 +266,8 @@ export const findingWording: Record<FindingKind, Wording> = {
     ],
   ),
   notSure: wording(
-    ['You were not sure: %{question}', 'คุณตอบว่าไม่แน่ใจ: %{question}'],
-    ['Until this is answered, it is left out of the footprint. %{hint}', 'ส่วนนี้จะยังไม่ถูกนับจนกว่าจะได้คำตอบ %{hint}'],
+    ['Still to answer: %{question}', 'ยังค้างคำถามนี้: %{question}'],
+    ['Until you know, the footprint may be missing it. %{whomToAsk}', 'ถ้ายังไม่ได้คำตอบ ผลอาจขาดส่วนนี้ไป %{whomToAsk}'],
   ),
   earlyPeriod: wording(
     [
