@@ -227,6 +227,24 @@ test('a calculator keeps its working until she types over it', async ({ page, ow
   });
 });
 
+test('each site has its own months, and a link opens the site that it names', async ({ page, owner }) => {
+  const january = { from: '2026-01-01', to: '2026-01-31' };
+  const step = await start(page, owner, [
+    electricity('100', { ...january, site: 'Annex' }),
+    electricity('200', { ...january, site: 'Plant' }),
+  ]);
+  await page.goto(`${step.step3}?card=electricity&entry=${step.entryIds[1]}&tool=months`);
+  await expect(step.quantity('electricity')).toHaveValue('200');
+  await step.press('Another site');
+  await page.getByLabel('Site name').fill('Shop');
+  await step.press('Add the site');
+  await step.quantity('electricity').fill('400');
+  await step.expectOnServer({
+    totalKg: '350',
+    entries: expect.arrayContaining([expect.objectContaining({ ...january, site: 'Shop' })]),
+  });
+});
+
 test('a member sees who last edited a card, and what an empty one needs', async ({ page, owner }) => {
   const { step3 } = await draftWith(owner, [electricity('100'), { factorId: 'water_mwa' }]);
   await openAs(page, await newMember(owner), `${step3}?card=water_mwa`, 'th');

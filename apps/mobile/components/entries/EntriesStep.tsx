@@ -27,14 +27,17 @@ export const EntriesStep = (): ReactElement => {
   const keys = useInventory(id, ({ footprint }) => footprint.cards.map(({ key }) => key));
   const locked = useInventory(id, ({ assessment }) => assessment.status !== 'draft');
   const [opening, setOpening] = useState<Opening | null>(null);
-  const [byMonth, setByMonth] = useState<string[]>([]);
+  const [byMonth, setByMonth] = useState<Opening[]>([]);
   const [target, setTarget] = useState<Opening | null>(null);
 
   const open = useCallback((next: Opening) => {
     setOpening(next.tool === 'months' ? null : next);
-    if (next.tool === 'months') setByMonth((shown) => [...shown, next.cardKey]);
+    if (next.tool === 'months') setByMonth((shown) => [next, ...shown]);
   }, []);
-  const closeMonths = useCallback((key: string) => setByMonth((shown) => shown.filter((other) => other !== key)), []);
+  const closeMonths = useCallback(
+    (key: string) => setByMonth((shown) => shown.filter((other) => other.cardKey !== key)),
+    [],
+  );
 
   // A link is followed once and then cleared, so that the same link works again and a reload does not repeat it.
   const { card, entry, tool } = useLocalSearchParams<Link>();
@@ -86,7 +89,7 @@ export const EntriesStep = (): ReactElement => {
           <SourceCard
             assessmentId={id}
             cardKey={key}
-            byMonth={byMonth.includes(key)}
+            months={byMonth.find((other) => other.cardKey === key)}
             sought={target?.cardKey === key}
             open={open}
             onMonthsDone={closeMonths}

@@ -7,13 +7,15 @@ import { SiteMonths } from './SiteMonths';
 import { SitePicker } from './SitePicker';
 import type { Open } from './tools';
 
-type Props = { view: CardView; open: Open; onDone: () => void };
+type Props = { view: CardView; /** Starts at this entry's site. */ entryId?: string; open: Open; onDone: () => void };
 
 /** The months of one site at a time. */
-export const MonthGrid = ({ view, open, onDone }: Props): ReactElement => {
+export const MonthGrid = ({ view, entryId, open, onDone }: Props): ReactElement => {
   const sites = bySite(view.entries.filter(hasContent));
   const [site, setSite] = useState(
-    () => (sites.find(({ entries }) => !entries.some(isTotal)) ?? sites[0])?.site ?? null,
+    () =>
+      (view.entries.find(({ id }) => id === entryId) ?? sites.find(({ entries }) => !entries.some(isTotal)) ?? sites[0])
+        ?.site ?? null,
   );
   // One string, so that typing a month does not redraw the picker.
   const known = sites.flatMap((each) => each.site ?? []).join('\n');

@@ -17,12 +17,13 @@ import { MonthGrid } from './MonthGrid';
 import { PlainEntry } from './PlainEntry';
 import { SiteStrips } from './SiteStrips';
 import { StaleNotice } from './StaleNotice';
-import type { Open } from './tools';
+import type { Opening, Open } from './tools';
 
 type Props = {
   assessmentId: string;
   cardKey: string;
-  byMonth: boolean;
+  /** Set while the month grid is open. */
+  months: Opening | undefined;
   /** Review sent the user here, so an empty card says what it needs. */
   sought: boolean;
   open: Open;
@@ -30,14 +31,14 @@ type Props = {
 };
 
 export const SourceCard = memo(
-  ({ assessmentId, cardKey: key, byMonth, sought, open, onMonthsDone }: Props): ReactElement | null => {
+  ({ assessmentId, cardKey: key, months, sought, open, onMonthsDone }: Props): ReactElement | null => {
     const t = useTranslate();
     const view = useCardView(assessmentId, key);
     const closeMonths = useCallback(() => onMonthsDone(key), [onMonthsDone, key]);
     if (!view) return null;
     const { at, card, entries, frame } = view;
     const { source, category } = card;
-    const inGrid = byMonth && !frame.locked;
+    const inGrid = !!months && !frame.locked;
     const plain = isPlain(entries) && !followsOthers(source);
     const name = source.categories.length > 1 ? `${t(source.name)}, ${t(categoryTexts[category])}` : t(source.name);
     const result = (
@@ -51,7 +52,9 @@ export const SourceCard = memo(
     return (
       <Panel gap="sm" role="group" aria-label={name} testID={`card-${key}`} style={styles.card}>
         <CardHeader view={view} />
-        {inGrid && <MonthGrid view={view} open={open} onDone={closeMonths} />}
+        {inGrid && (
+          <MonthGrid key={months.entryId} entryId={months.entryId} view={view} open={open} onDone={closeMonths} />
+        )}
         {!inGrid && plain && (
           <PlainEntry view={view} open={open}>
             {result}
@@ -64,7 +67,7 @@ export const SourceCard = memo(
           </>
         )}
         {(inGrid || !plain) && result}
-        {!frame.locked && <CardActions {...{ at, source, category, plain, byMonth, open }} />}
+        {!frame.locked && <CardActions {...{ at, source, category, plain, open }} byMonth={inGrid} />}
       </Panel>
     );
   },
