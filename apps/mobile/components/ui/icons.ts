@@ -8,7 +8,6 @@ export const ICONS = {
   team: 'people',
   settings: 'settings',
   back: 'arrow-back',
-  forward: 'arrow-forward',
   previous: 'chevron-left',
   next: 'chevron-right',
   farBack: 'keyboard-double-arrow-left',
@@ -17,7 +16,6 @@ export const ICONS = {
   collapse: 'expand-less',
   close: 'close',
   more: 'more-horiz',
-  external: 'open-in-new',
 
   // Actions
   add: 'add',
@@ -56,7 +54,6 @@ export const ICONS = {
   offline: 'cloud-off',
   sync: 'sync',
   pending: 'schedule',
-  up: 'arrow-upward',
   down: 'arrow-downward',
   radioOn: 'radio-button-checked',
   radioOff: 'radio-button-unchecked',
@@ -72,7 +69,6 @@ export const ICONS = {
   bill: 'receipt-long',
   note: 'notes',
   calendar: 'calendar-today',
-  chart: 'show-chart',
   checklist: 'checklist',
   glossary: 'menu-book',
   tip: 'lightbulb-outline',
@@ -82,7 +78,6 @@ export const ICONS = {
   person: 'person',
   mail: 'mail-outline',
   key: 'vpn-key',
-  language: 'language',
   site: 'place',
 
   // Activities
@@ -104,7 +99,6 @@ export const ICONS = {
   forest: 'forest',
   steam: 'hot-tub',
   solar: 'solar-power',
-  wind: 'wind-power',
   paper: 'article',
   goods: 'shopping-cart',
   package: 'inventory-2',

@@ -83,7 +83,7 @@ export const organizationTexts = defineTexts({
   joinTitle: { en: 'Join your team', th: 'เข้าร่วมทีม' },
   joinIntro: {
     en: 'The owner of your organization makes a code on the Team tab.',
-    th: 'ขอรหัสได้จากเจ้าขององค์กร ซึ่งสร้างได้ที่แท็บทีม',
+    th: 'ขอรหัสได้จากเจ้าขององค์กร ซึ่งสร้างได้ที่หน้า “ทีม”',
   },
   code: { en: 'Invite code', th: 'รหัสเชิญ' },
   join: { en: 'Join', th: 'เข้าร่วม' },
