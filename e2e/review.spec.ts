@@ -1,4 +1,4 @@
-import { electricity, newFinalized, newMember } from '../apps/api/test/client';
+import { electricity, newFinalized, newMember, stamp } from '../apps/api/test/client';
 import { monthly, OFFICE_KWH, withMonth } from '../packages/core/test/bills';
 import { entriesPage } from './support/entries';
 import { expect, openAs, test } from './support/fixtures';
@@ -94,7 +94,7 @@ test('a bookkeeper makes sense of her result and follows a figure back to its bi
   await expect(step.total).toHaveText('56.21');
   await expect(page.getByText('Electricity is 85% of your footprint.')).toBeVisible();
   await expect(page.getByTestId('beside')).toContainText(/Biogenic CO₂0\.37 t.*R-223\.52 t/);
-  await expect(page.getByTestId('change')).toContainText(/Against 2025.*↓ 6\.3%.*Electricity60\.00 → 48\.05 t/);
+  await expect(page.getByTestId('change')).toContainText(/Against 2025.*↓ 6\.3%.*Electricity60\.00 → 48\.05\st/);
   await page.getByRole('textbox', { name: 'Cut Electricity by' }).fill('25');
   await expect(page.getByTestId('cut-electricity')).toContainText('saves 12.01 t');
   await expectAccessible(page);
@@ -125,4 +125,25 @@ test('History’s read-only draft continues at the right step, and only the owne
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(page.getByText('The owner finalizes it when everything is in.')).toBeVisible();
   await expect(page.getByRole('button', { name: /^(Finalize|Delete this assessment)$/ })).toHaveCount(0);
+});
+
+test('the checks lead to the missing source and the unanswered question', async ({ page, owner }) => {
+  const step = await start(page, owner, [{ factorId: 'diesel_b7_road', quantity: '3200', unit: 'L' }]);
+  await owner.ok('PUT', `${step.path}/answers/refrigerant`, { value: 'unsure', updatedAt: stamp() });
+  await page.reload();
+  await page.getByRole('button', { name: /^2 things to check/ }).click();
+  await step.press('Add “Electricity”');
+  await entriesPage(page).typeTotal('electricity', '101160');
+  await entriesPage(page).review();
+  await page.getByRole('button', { name: /^1 thing to check/ }).click();
+  await step.press('Answer it now');
+  await expect(page.getByRole('radio', { name: 'Not sure', checked: true })).toBeInViewport();
+});
+
+test('the owner deletes an assessment, after a question', async ({ page, owner }) => {
+  const step = await start(page, owner, [POWER]);
+  await step.press('Delete this assessment');
+  await step.press('Delete');
+  await expect(page.getByText('No assessments yet')).toBeVisible();
+  expect(await owner.ok('GET', '/assessments')).toEqual([]);
 });

@@ -1,17 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { colors } from '@/theme';
+import { colors, space } from '@/theme';
 
-type Props = { slices: readonly { color: string; value: number }[]; size: number; children: ReactNode };
+type Props = { slices: readonly { color: string; value: number }[]; leastSize: number; children: ReactNode };
 
 const THICKNESS = 14;
 const GAP = 3;
 /** A slice that is not zero stays visible. */
 const LEAST_ARC = 2;
 
-/** Only a picture: the figures must stand beside it as text. */
-export const Donut = ({ slices, size, children }: Props): ReactElement => {
+/** Only a picture: the figures must stand beside it as text. It grows around a label in large type. */
+export const Donut = ({ slices, leastSize, children }: Props): ReactElement => {
+  const [labelWidth, setLabelWidth] = useState(0);
+  const size = Math.max(leastSize, labelWidth + 2 * (THICKNESS + space.sm));
   const centre = size / 2;
   const ring = { cx: centre, cy: centre, r: centre - THICKNESS / 2, fill: 'none', strokeWidth: THICKNESS };
   const circumference = 2 * Math.PI * ring.r;
@@ -36,7 +38,7 @@ export const Donut = ({ slices, size, children }: Props): ReactElement => {
           ))}
         </Svg>
       </View>
-      {children}
+      <View onLayout={({ nativeEvent }) => setLabelWidth(Math.ceil(nativeEvent.layout.width))}>{children}</View>
     </View>
   );
 };

@@ -2,7 +2,7 @@ import { isEmpty, type Card } from '@footprint/core/calculation/card';
 import { formatKg, formatTonnes } from '@footprint/core/calculation/format';
 import { formatShare } from '@footprint/core/guidance/insights';
 import { reviewTexts as texts } from '@footprint/core/i18n/stepReview';
-import { scopeTexts, terms } from '@footprint/core/i18n/terms';
+import { categoryTexts, scopeTexts, terms } from '@footprint/core/i18n/terms';
 import { cardName, type Summary } from '@footprint/core/report/summary';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -30,9 +30,11 @@ export const BySource = ({
 }: Props): ReactElement => {
   const t = useTranslate();
   const largest = Number(sources[0]?.card.kg) || 1;
-  const detailOf = ({ source, kg }: Card): string => {
+  const detailOf = ({ source, category, kg }: Card): string => {
     const tiny = kg !== '0' && formatTonnes(kg) === '0.00' && `${formatKg(kg)} ${t(terms.kg)}`;
-    return [t(scopeTexts[source.scope]), formatShare(kg, totalKg), tiny].filter(Boolean).join(' · ');
+    // "Petrol car" alone does not say whether it is commuting or business travel.
+    const use = source.scope === 3 && source.categories.length > 1 && t(categoryTexts[category]);
+    return [t(scopeTexts[source.scope]), use, formatShare(kg, totalKg), tiny].filter(Boolean).join(' · ');
   };
   return (
     <Section
@@ -77,4 +79,6 @@ export const BySource = ({
   );
 };
 
-const styles = StyleSheet.create({ bar: { height: 6, minWidth: 6, marginTop: space.xs, borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  bar: { height: 6, minWidth: 6, marginVertical: space.xs, borderRadius: radius.pill },
+});

@@ -4,14 +4,12 @@ import { finalizeTexts } from '@footprint/core/i18n/stepReview';
 import { terms } from '@footprint/core/i18n/terms';
 import { cardName } from '@footprint/core/report/summary';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { selectSources } from '@/components/sources/selectSources';
 import { Notice } from '@/components/ui/Notice';
-import { Row } from '@/components/ui/Row';
 import { TextLink } from '@/components/ui/TextLink';
 import { Txt } from '@/components/ui/Txt';
 import { useTranslate } from '@/store/language';
-import { space } from '@/theme';
+import { LinkRow } from './LinkRow';
 import { goToStep } from './steps';
 
 type Props = { inventory: Inventory; onLeave: () => void };
@@ -30,7 +28,7 @@ export const EmptySources = ({ inventory: { assessment, footprint }, onLeave }: 
         const [enterLabel, removeLabel] = [t(finalizeTexts.enterValue), t(finalizeTexts.removeSource)];
         return (
           <Notice key={card.key} tone="danger" title={name} message={t(terms.enterOrRemove)}>
-            <Row wrap style={styles.links}>
+            <LinkRow>
               <TextLink label={enterLabel} aria-label={`${enterLabel}: ${name}`} onPress={() => enter(card.key)} />
               <TextLink
                 tone="danger"
@@ -38,7 +36,7 @@ export const EmptySources = ({ inventory: { assessment, footprint }, onLeave }: 
                 aria-label={`${removeLabel}: ${name}`}
                 onPress={() => selectSources(assessment.id, { remove: [card.key] })}
               />
-            </Row>
+            </LinkRow>
           </Notice>
         );
       })}
@@ -48,5 +46,3 @@ export const EmptySources = ({ inventory: { assessment, footprint }, onLeave }: 
     </>
   );
 };
-
-const styles = StyleSheet.create({ links: { rowGap: 0, columnGap: space.lg } });

@@ -4,26 +4,25 @@ import type { Fix } from '@footprint/core/guidance/checks/fixes';
 import { errorTexts } from '@footprint/core/i18n/errors';
 import { checkTexts } from '@footprint/core/i18n/stepReview';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Column';
 import type { IconName } from '@/components/ui/icons';
-import { Row } from '@/components/ui/Row';
+import { ListRow } from '@/components/ui/ListRow';
 import { TextLink } from '@/components/ui/TextLink';
 import { errorCodeOf } from '@/lib/requestError';
 import { saveDecision } from '@/store/edits';
 import { notify } from '@/store/feedback';
 import { getInventory } from '@/store/inventory';
 import { useLocale, useTranslate } from '@/store/language';
-import { space } from '@/theme';
 import { applyFix } from './applyFix';
+import { LinkRow } from './LinkRow';
 import { ReasonForm } from './ReasonForm';
 
 type Props = {
   assessmentId: string;
   finding: Finding;
   fixes: readonly Fix[];
-  /** Links in place of buttons, for a card. */
+  /** Links in place of rows, for a card. */
   compact?: boolean;
   /** Called before a fix goes to another step. */
   onLeave?: () => void;
@@ -40,6 +39,8 @@ const ICONS: Record<Fix['kind'], IconName> = {
   question: 'help',
   period: 'calendar',
 };
+
+const iconOf = (fix: Fix): IconName => (fix.kind === 'open' && fix.tool ? 'calculator' : ICONS[fix.kind]);
 
 /** A finding's fixes, and the way to confirm it with a reason. */
 export const FindingActions = ({ assessmentId, finding, fixes, compact, onLeave, onDirty }: Props): ReactElement => {
@@ -64,26 +65,20 @@ export const FindingActions = ({ assessmentId, finding, fixes, compact, onLeave,
   }
   const itIsRight = { label: t(checkTexts.itIsRight), onPress: () => setConfirming(true) };
   return compact ? (
-    <Row wrap style={styles.links}>
+    <LinkRow>
       {fixes.slice(0, 2).map((fix, index) => (
-        <TextLink key={index} label={fix.label} onPress={() => run(fix)} />
+        <TextLink key={index} icon={iconOf(fix)} label={fix.label} onPress={() => run(fix)} />
       ))}
-      {!mustBeFixed(finding) && <TextLink tone="muted" {...itIsRight} />}
-    </Row>
+      {!mustBeFixed(finding) && <TextLink tone="muted" icon="check" {...itIsRight} />}
+    </LinkRow>
   ) : (
     <Column gap="sm">
-      {fixes.map((fix, index) => (
-        <Button
-          key={index}
-          variant="secondary"
-          icon={fix.kind === 'open' && fix.tool ? 'calculator' : ICONS[fix.kind]}
-          label={fix.label}
-          onPress={() => run(fix)}
-        />
-      ))}
+      <Column>
+        {fixes.map((fix, index) => (
+          <ListRow key={index} tone="accent" icon={iconOf(fix)} label={fix.label} onPress={() => run(fix)} />
+        ))}
+      </Column>
       {!mustBeFixed(finding) && <Button variant="secondary" icon="check" {...itIsRight} />}
     </Column>
   );
 };
-
-const styles = StyleSheet.create({ links: { rowGap: 0, columnGap: space.lg } });

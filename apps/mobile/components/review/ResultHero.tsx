@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
 import { Txt } from '@/components/ui/Txt';
 import { useTranslate } from '@/store/language';
-import { colors, radius, scopeColors, space } from '@/theme';
+import { colors, radius, scopeColors } from '@/theme';
 
 type Props = { summary: Summary; onFigure: (figure: FigureId) => void };
 
@@ -40,13 +40,13 @@ export const ResultHero = ({ summary, onFigure }: Props): ReactElement => {
     <Panel variant="hero">
       {!face && total}
       <Row wrap gap="lg" style={styles.chart}>
-        <Donut slices={slices} size={DONUT_SIZE}>
+        <Donut slices={slices} leastSize={DONUT_SIZE}>
           {face && total}
         </Donut>
         <View style={styles.legend}>
           {summary.scopes.map(({ scope, name, kg }) => (
             <Tappable key={scope} testID={`scope-${scope}`} onPress={() => onFigure(scope)}>
-              <Row wrap spread style={styles.line}>
+              <Row wrap spread gap="xs">
                 <Row>
                   <View style={[styles.dot, { backgroundColor: kg ? scopeColors[scope] : colors.track }]} />
                   <Txt variant="caption">{name}</Txt>
@@ -70,8 +70,7 @@ export const ResultHero = ({ summary, onFigure }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  chart: { justifyContent: 'center', rowGap: space.xs },
+  chart: { justifyContent: 'center' },
   legend: { flexGrow: 1, flexBasis: 150 },
-  line: { rowGap: 0 },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
 });

@@ -4,16 +4,16 @@ import type { Footprint } from '../calculation/footprint';
 import { defineTexts, type Translate } from '../i18n/text';
 
 const texts = defineTexts({
-  only: { en: '%{name} is your whole footprint.', th: 'คาร์บอนฟุตพริ้นท์ทั้งหมดมาจาก %{name}' },
+  only: { en: '%{name} is your whole footprint.', th: 'การปล่อยทั้งหมดมาจาก %{name}' },
   dominates: {
     en: '%{name} is %{share} of your footprint.',
-    th: '%{name} คิดเป็น %{share} ของคาร์บอนฟุตพริ้นท์ทั้งหมด',
+    th: '%{name} คิดเป็น %{share} ของการปล่อยทั้งหมด',
   },
   leads: {
     en: '%{name} is your largest source at %{share}, then %{second} at %{secondShare}.',
     th: 'แหล่งที่ปล่อยมากที่สุดคือ %{name} (%{share}) รองลงมาคือ %{second} (%{secondShare})',
   },
-  estimated: { en: '%{share} of the total is estimated.', th: 'โดยยอดรวม %{share} เป็นค่าประมาณ' },
+  estimated: { en: '%{share} of the total is estimated.', th: 'และ %{share} ของยอดรวมเป็นค่าประมาณ' },
   nothing: { en: 'Nothing entered adds to the footprint.', th: 'ยังไม่มีรายการที่นับเข้าคาร์บอนฟุตพริ้นท์' },
 });
 

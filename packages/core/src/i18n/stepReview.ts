@@ -6,7 +6,7 @@ export const reviewTexts = defineTexts({
   totalLabel: { en: 'Total %{tonnes} tCO₂e. Show the arithmetic', th: 'รวม %{tonnes} tCO₂e ดูวิธีคำนวณ' },
   tonnes: { en: '%{tonnes} t', th: '%{tonnes} ตัน' },
   exactKg: { en: '%{kg} kg CO₂e', th: '%{kg} กก. CO₂e' },
-  perPerson: { en: 'Per person', th: 'ต่อพนักงานหนึ่งคน' },
+  perPerson: { en: 'Per person', th: 'เฉลี่ยต่อคน' },
   perPersonWorking: {
     en: '%{totalKg} kg ÷ a staff of %{people} = %{kg} kg',
     th: '%{totalKg} กก. ÷ พนักงาน %{people} คน = %{kg} กก.',
@@ -68,7 +68,7 @@ export const reviewTexts = defineTexts({
   },
 
   against: { en: 'Against %{period}', th: 'เทียบกับ %{period}' },
-  fromTo: { en: '%{before} → %{after} t', th: '%{before} → %{after} ตัน' },
+  fromTo: { en: '%{before} → %{after}\u00A0t', th: '%{before} → %{after} ตัน' },
   changeWorking: {
     en: '%{afterKg} kg − %{beforeKg} kg = %{deltaKg} kg',
     th: '%{afterKg} กก. − %{beforeKg} กก. = %{deltaKg} กก.',
@@ -115,7 +115,7 @@ export const checkTexts = defineTexts({
   checks: { en: 'Checks', th: 'ผลการตรวจ' },
   fix: { en: 'Fix', th: 'แก้ไข' },
   see: { en: 'See', th: 'ดู' },
-  moreAtReview: { en: '%{count} more at Review.', th: 'ดูอีก %{count} เรื่องในขั้นสรุปผล' },
+  moreAtReview: { en: '%{count} more at Review.', th: 'ดูอีก %{count} เรื่องในหน้าดูผล' },
   itIsRight: { en: 'It is right as it is', th: 'ข้อมูลนี้ถูกต้องแล้ว' },
   reason: { en: 'Why is it right?', th: 'ถูกต้องเพราะอะไร' },
   reasonHint: { en: 'The report prints your reason.', th: 'เหตุผลนี้จะแสดงในรายงาน' },

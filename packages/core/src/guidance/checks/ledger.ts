@@ -44,16 +44,24 @@ export const groupsOf = <T>(items: readonly T[], keyOf: (item: T) => string): T[
   return [...groups.values()];
 };
 
+const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
+
 export const ledgerOf = (card: Card, entriesById: ReadonlyMap<string, Entry>, setting: Setting): Ledger => {
   const period = rangeOf(setting);
+  // Thousands of bills share a dozen ranges, and counting days is the slowest step.
+  const lengths = new Map<string, number>();
+  const daysOf = (range: DateRange): number => {
+    const key = range.from + range.to;
+    return lengths.get(key) ?? (lengths.set(key, daysIn(range)).get(key) as number);
+  };
   const bills = (card.follows ? [] : card.lines)
     .map((line): Bill => {
       const entry = entriesById.get(line.entryId) as Entry;
       const range = entry.from && entry.to ? { from: entry.from, to: entry.to } : period;
       const isTotal = range.from === period.from && range.to === period.to;
-      return { ...range, entry, amount: new Exact(line.baseQuantity), days: daysIn(range), isTotal };
+      return { ...range, entry, amount: new Exact(line.baseQuantity), days: daysOf(range), isTotal };
     })
-    .sort((a, b) => (a.from + a.to + a.entry.id < b.from + b.to + b.entry.id ? -1 : 1));
+    .sort((a, b) => compare(a.from, b.from) || compare(a.to, b.to) || compare(a.entry.id, b.entry.id));
   const used = bills.filter(({ amount, entry }) => !amount.isZero() && !isStranded(entry, setting));
   const sites = groupsOf(used, ({ entry }) => siteKey(entry.site));
   return { card, kind: kindOf(card), metered: isMetered(card.source), setting, bills, sites };
