@@ -7,6 +7,7 @@ import { sampleAnswers } from '../packages/core/test/interview';
 import { entriesPage } from './support/entries';
 import { expect, openAs, test } from './support/fixtures';
 import { stepPeriod } from './support/stepPeriod';
+import { stepReview } from './support/stepReview';
 import { stepSources } from './support/stepSources';
 
 // Each organization types only what its papers say. Every sum, share and conversion is the app's.
@@ -79,7 +80,8 @@ for (const { id, sector, employeeCount, periodStart, periodEnd, scopeMode, expec
 
     const entries = entriesPage(page, locale);
     await enter(entries);
-    await expect(page.getByText(formatTonnes(expected.totalKg)).filter({ visible: true }).first()).toBeVisible();
+    await entries.review();
+    await expect(stepReview(page, locale).total).toContainText(formatTonnes(expected.totalKg));
     await expect.poll(() => owner.ok('GET', `/assessments/${assessmentId}`)).toMatchObject(expected);
   });
 }

@@ -1,4 +1,5 @@
-import { newDraft, newMember, stamp } from '../apps/api/test/client';
+import { electricity, newDraft, newMember, stamp } from '../apps/api/test/client';
+import { entriesPage } from './support/entries';
 import { expect, openAs, test } from './support/fixtures';
 import { expectAccessible } from './support/screens';
 import { stepPeriod } from './support/stepPeriod';
@@ -97,4 +98,20 @@ test('Suggest marks what it ticks, drops unknown ids, and says when it cannot he
   await expect(step.suggest).toBeDisabled();
   await expect(page.getByText('Suggest needs a connection.')).toBeVisible();
   await step.tick('septic_tank');
+});
+
+test('a Not sure comes back at Review, which leads to its question', async ({ page, owner }) => {
+  const { id } = await newDraft(owner, [electricity('100000')], { scopeMode: '12' });
+  const step = stepSources(page);
+  await openAs(page, owner, `/assessment/${id}/sources`);
+  await step.option('extinguishers', 'unsure').click();
+  await step.next.click();
+  await entriesPage(page).review();
+  await page.getByRole('button', { name: 'Still to answer: Was a fire extinguisher' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Ask the safety officer');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /answer/i })
+    .click();
+  await expect(step.option('extinguishers', 'unsure')).toBeInViewport();
 });
