@@ -34,7 +34,7 @@ export const meterProof = (figure: Figure, figures: Figure[], implied: string[])
   const readings = neighbours(figure, figures, ['reading', 'usage', 'other', null]).filter(
     (other) =>
       other.role === 'reading' ||
-      (other.role !== 'usage' && figure.role === 'usage') ||
+      (other.role !== 'usage' && figure.role === 'usage' && other.row !== figure.row) ||
       (other.row === figure.row && order(other) < order(figure)),
   );
   const multipliers = [
@@ -88,6 +88,9 @@ export const priceProof = (figure: Figure, figures: Figure[]): Exact | null => {
 };
 
 /** Whether the bill prints all that a check needs, so that failing it means that something was misread. */
-export const isCheckable = (figure: Figure, figures: Figure[]): boolean =>
-  neighbours(figure, figures, ['reading']).length >= 2 ||
-  (neighbours(figure, figures, ['price']).length > 0 && neighbours(figure, figures, ['money']).length > 0);
+export const isCheckable = (figure: Figure, figures: Figure[], kind: BillKind): boolean => {
+  // A utility's rate on another line may be one of several, and explain none of the sums.
+  const prices = neighbours(figure, figures, ['price']).filter(({ row }) => kind === 'fuel' || row === figure.row);
+  const priced = prices.length > 0 && neighbours(figure, figures, ['money']).length > 0;
+  return priced || neighbours(figure, figures, ['reading']).length >= 2;
+};

@@ -57,6 +57,22 @@ describe('electricity', () => {
       ],
       '1250 kWh',
     ],
+    [
+      'a line among other charges',
+      ['Item|Oty|Unit orice|Line total', 'Rent|1|42,000.00|42,000.00', 'Electricity (kWh)|3,465|6.25|21,656.25'],
+      '3465 kWh',
+    ],
+    [
+      'a rate that explains no sum',
+      ['ค่าไฟฟ้า', 'จำนวนหน่วย 1,250', 'อัตราค่าไฟฟ้าผันแปร 0.3972', 'รวมเงิน 5,831.50'],
+      '1250 kWh',
+    ],
+    [
+      'a line beside a common-area fee',
+      ['รายการ|จำนวน|หน่วยละ|เงิน', 'ค่าไฟฟ้า|1,250|5.00|6,250.00', 'ค่าส่วนกลาง|120|40.00|4,800.00'],
+      '1250 kWh',
+    ],
+    ['readings whose headings are lost', ['ค่าไฟฟ้า', 'พลังงานไฟฟ้า|89106.000|85215.000|3891.00'], '3891 kWh'],
     ['megawatt-hours', ['Electricity supplied  1.5 MWh'], '1.5 MWh'],
     ['a charge line', ['ค่าไฟฟ้า 1,250 หน่วย x 4.50  5,625.00'], '1250 kWh'],
     ['steps beside the total', ['ค่าไฟฟ้า', 'หน่วยที่ใช้  520', '150 หน่วยแรก  487.26', '250 หน่วยต่อไป  1,055.45'], '520 kWh'],
@@ -87,6 +103,7 @@ describe('electricity', () => {
       'a difference that is still to be multiplied',
       ['ค่าไฟฟ้า', 'เลขอ่านครั้งหลัง  1312', 'เลขอ่านครั้งก่อน  1250', 'หน่วยที่อ่านได้  62', 'ตัวคูณ  40'],
     ],
+    ['a code under a heading that names units', ['ค่าไฟฟ้า', 'รหัส|หน่วย', 'H41348|0571']],
     ['a credit', ['Energy used  -120 kWh']],
     ['nothing', []],
   ])('leaves the quantity blank for %s', (_name, lines) => {
@@ -135,6 +152,7 @@ describe('water', () => {
     ['litres whose comma was read as a point', [...readings, 'จำนวนน้ำใช้  25.000 ลิตร'], '25000 L'],
     ['litres that only the meter reveals', [...readings, 'จำนวนน้ำใช้  25,000'], '25000 L'],
     ['a round thousand with no unit', ['การประปา', 'จำนวนน้ำใช้  25,000'], '25000 null'],
+    ['a unit that ends a sentence', ['Water supplied this month was 80 m3.'], '80 m3'],
     ['English', ['Water consumption  84 m3', 'Same month last year  91 m3'], '84 m3'],
   ])('reads %s', (_name, lines, expected) => {
     expect(used(lines)).toBe(expected);
@@ -159,6 +177,7 @@ describe('fuel', () => {
   it.each([
     ['label and value', ['ดีเซล B7', 'ราคา/ลิตร  29.94', 'ลิตร  33.400', 'รวมเป็นเงิน  1,000.00'], '33.4 L'],
     ['one line', ['Pump 4 DIESEL B7', '33.40 L @ 29.94  1,000.00'], '33.4 L'],
+    ['a price after a times sign', ['ดีเซล', '34.98 ลิตร x 40.02  1,400.00'], '34.98 L'],
     ['a lost decimal point', ['DIESEL', 'Price/L  30.00', 'Litres  4500', 'Amount  1,350.00'], '45 L'],
     ['ลิตร read as "ans"', ['ดีเซล', '45.00 ans  30.00  1,350.00'], '45 L'],
     ['shop goods beside the fuel', [heading, 'แก๊สโซฮอล์ 95|35.05|28.53|1,000.00', 'กาแฟ|45.00|2|90.00'], '28.53 L'],

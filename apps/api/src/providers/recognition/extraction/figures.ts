@@ -4,6 +4,7 @@ import type { Value } from './values';
 import {
   BANDS,
   firstMatch,
+  isOtherCharge,
   isTier,
   KINDS,
   ROLES,
@@ -30,9 +31,13 @@ export type Figure = Pick<Value, 'text' | 'row' | 'confidence' | 'inHistory'> & 
 
 const NEVER_USAGE: (Role | null)[] = ['other', 'earlier', 'reading'];
 
-const roleOf = ({ label, suffix, stub, heading, inSeries }: Value): Role | null => {
+const roleOf = ({ text, label, suffix, stub, heading, inSeries }: Value): Role | null => {
   const [own, column, line] = [label, heading, stub].map((words) => firstMatch(ROLES, words));
-  const named = (inSeries ? (column ?? line) : (own ?? column)) ?? null;
+  // In "Electricity (kWh)  3,465  6.25  21,656.25", the row's name does not make the price and the charge usage.
+  const laterSum = line === 'usage' && label === '' && /\.\d\d$/.test(text);
+  // A bill's total may chance to lie under the usage column.
+  if (column === 'usage' && /^(total|รวม)$/i.test(label) && /\.(?!00)\d\d$/.test(text) && !suffix) return null;
+  const named = (inSeries ? (column ?? (laterSum ? null : line)) : (own ?? column)) ?? null;
   if (unitStarting(suffix)) {
     if (/^\S* ?(\/|per|ต่อ(?!ไป))/i.test(suffix)) return 'other';
     // "ค่าไฟฟ้า 1,250 หน่วย" is a quantity, and "เลขอ่านครั้งก่อน 1,250 หน่วย" is not.
@@ -76,6 +81,6 @@ export const figuresOf = (values: Value[], kind: BillKind): Figure[] =>
     const explicit = unitStarting(suffix) !== null;
     const related = band || explicit || KINDS[kind](stub) || ROLES.usage(stub) || stub.length < 3;
     const amount = new Exact(reading.value);
-    const unrelated = !related && amount.isInteger() && amount.lessThan(10);
+    const unrelated = !related && (isOtherCharge(stub) || (amount.isInteger() && amount.lessThan(10)));
     return [{ text, row, confidence, inHistory, amount, role, unit, band, tier, explicit, unrelated }];
   });

@@ -4,7 +4,12 @@ import type { Figure } from './figures';
 import type { BillKind } from './vocabulary';
 
 /** A figure that may be what was used. `proof` names the bill's own arithmetic that confirms it. */
-export type Claim = { amount: Exact; figure: Figure; proof: 'meter' | 'meter_in_litres' | 'price' | null };
+export type Claim = {
+  amount: Exact;
+  figure: Figure;
+  proof: 'meter' | 'meter_in_litres' | 'price' | null;
+  doubted?: boolean;
+};
 
 /** Below this confidence, a figure that nothing confirms is left for the user to type. */
 const SURE = 85;
@@ -31,9 +36,11 @@ const claimOf = (figure: Figure, figures: Figure[], kind: BillKind): Claim | nul
   if ((!labelled && !figure.band) || figure.unrelated) return null;
   const priced = priceProof(figure, figures);
   if (priced && (labelled || priced.greaterThan(10))) return { figure, amount: priced, proof: 'price' };
-  return labelled && !figure.inHistory && !figure.tier && !hasSuspectMark(figure, kind)
-    ? { figure, amount: figure.amount, proof: null }
-    : null;
+  if (!labelled || figure.inHistory || figure.tier || hasSuspectMark(figure, kind)) return null;
+  // With no unit after it, a lone digit may be a speck, and 0571 is a code.
+  const odd = !figure.explicit && /^(\d$|0\d)/.test(figure.text);
+  const doubted = odd || figure.confidence < SURE || isCheckable(figure, figures, kind);
+  return { figure, amount: figure.amount, proof: null, doubted };
 };
 
 const distinct = (claims: Claim[]): Claim[] =>
@@ -45,18 +52,18 @@ const only = (claims: Claim[]): Claim | null => {
 };
 
 /** One value that nothing disputes: printed twice, or read clearly on a bill that offers no check. */
-const undisputed = (claims: Claim[], figures: Figure[]): Claim | null => {
+const undisputed = (claims: Claim[]): Claim | null => {
   const claim = only(claims);
   if (!claim || claims.length > 1) return claim;
-  return claim.figure.confidence >= SURE && !isCheckable(claim.figure, figures) ? claim : null;
+  return claim.doubted ? null : claim;
 };
 
-const best = (claims: Claim[], figures: Figure[]): Claim | null => {
+const best = (claims: Claim[]): Claim | null => {
   const metered = claims.filter(({ proof }) => proof?.startsWith('meter'));
   const labelled = metered.filter(({ figure }) => figure.role === 'usage');
   if (metered.length > 0) return only(labelled.length > 0 ? labelled : metered);
   const priced = only(claims.filter(({ proof }) => proof === 'price'));
-  if (!priced) return undisputed(claims, figures);
+  if (!priced) return undisputed(claims);
   // A priced line may be one step of a tariff. A count of 1 or 2 beside it is shop goods, and disputes nothing.
   return claims.some(({ amount, figure }) => figure.unit && amount.greaterThan(priced.amount)) ? null : priced;
 };
@@ -74,17 +81,15 @@ const acrossBands = (claims: Claim[], figures: Figure[]): Claim | null => {
   const bands = [...new Set(figures.flatMap(({ band }) => band ?? []))];
   const inBand = bands.map((band) => claims.filter(({ figure }) => figure.band === band));
   const confirmed = totalOf(
-    inBand.flatMap(
-      (group) => best(group, figures) ?? only(group) ?? only(group.filter(({ figure }) => figure.explicit)) ?? [],
-    ),
+    inBand.flatMap((group) => best(group) ?? only(group) ?? only(group.filter(({ figure }) => figure.explicit)) ?? []),
     figures,
   );
   if (confirmed) return confirmed;
-  const parts = inBand.flatMap((group) => best(group, figures) ?? []);
+  const parts = inBand.flatMap((group) => best(group) ?? []);
   const rest = claims.filter(({ figure }) => !figure.band);
   const [first] = parts;
   if (rest.length > 0) {
-    const total = best(rest, figures);
+    const total = best(rest);
     const known = sum(parts.map(({ amount }) => amount));
     const fits = parts.length < bands.length ? total?.amount.greaterThan(known) : total?.amount.equals(known);
     return fits && total?.proof !== 'meter' ? total : null;
@@ -110,5 +115,5 @@ export const quantityIn = (figures: Figure[], kind: BillKind): Claim | null => {
   const whole = claims.filter(({ figure }) => !figure.tier);
   if (kind === 'electricity' && whole.some(({ figure }) => figure.band)) return acrossBands(whole, figures);
   const fills = new Set(claims.flatMap(({ figure, proof }) => (kind === 'fuel' && proof ? figure.row : [])));
-  return acrossParts(claims, figures) ?? (fills.size > 1 ? null : best(whole, figures));
+  return acrossParts(claims, figures) ?? (fills.size > 1 ? null : best(whole));
 };

@@ -42,7 +42,7 @@ const FORMS: Record<Value['form'], string[]> = {
     '[\\d.]+ ?%',
     '\\d{8,}',
     '\\d+(?:[-/]\\d+)+',
-    '(?<![a-z\\d])[a-wyz]{1,2}-?\\d+(?![\\d.,])',
+    '(?<![a-z\\d])[a-wyz]{1,2}-?\\d+(?![.,]?\\d)',
   ],
   number: ['-?\\d+(?:(?:[.,]|, (?=\\d{3}(?!\\d)))\\d+)*'],
 };
@@ -86,14 +86,21 @@ const cellOver = (row: ReadCell[], cell: Cell): ReadCell | undefined => {
   return best && overlap(best) > -0.5 * (cell.right - cell.left) ? best : undefined;
 };
 
+/** The edge of a coloured band reads as a row of stray characters. */
+const isSmudge = (row: Cell[]): boolean =>
+  row.length > 2 && row.every(({ text }) => !/[\p{L}\p{M}]{4}|\d\d|kwh|qty/iu.test(text));
+
 const HEADING_REACH = 9;
 
 /** Climbs the column past its other values, to a heading of up to two lines. */
 const headingOver = (rows: ReadCell[][], index: number, cell: Cell): string => {
   const lines: string[] = [];
+  // One cell on its line is a title, unless the value too stands alone.
+  const alone = rows[index]?.length === 1;
   for (const row of rows.slice(Math.max(0, index - HEADING_REACH), index).reverse()) {
+    if (isSmudge(row)) continue;
     const above = cellOver(row, cell);
-    if (above && isWording(above) && (lines.length === 0 || row.length > 1)) lines.unshift(above.text);
+    if (above && isWording(above) && (row.length > 1 || (lines.length === 0 && alone))) lines.unshift(above.text);
     else if (lines.length > 0) break;
     if (lines.length === 2) break;
   }

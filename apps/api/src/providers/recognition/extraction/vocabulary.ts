@@ -16,14 +16,14 @@ export const KINDS: Record<BillKind, Matcher> = {
 /** What a label says of its figure. The first that fits wins: "ค่าพลังงานไฟฟ้า" is money, though it names energy. */
 export const ROLES = {
   other: phrases(
-    'เฉลี่ย ปีก่อน ปีที่แล้ว ประวัติ ย้อนหลัง สะสม คะแนน แต้ม บัญชี เลขที่ รหัส หมายเลข ทะเบียน เลขไมล์ หัวจ่าย โทร ขนาด ประเภท น้ำมันเครื่อง หล่อลื่น',
-    /average|daily|per day|last year|history|to date|points|account|\bno\b(?!\.? of)|number(?! of)|\bid\b|\bref\b|odo|mileage|pump|nozzle|\btel\b|\bdays\b|tariff|size|engine oil|lubric|จำนวนวัน/i,
+    'เฉลี่ย ปีก่อน ปีที่แล้ว ประวัติ ย้อนหลัง สะสม คะแนน แต้ม บัญชี เลขที่ รหัส หมายเลข ทะเบียน เลขไมล์ หัวจ่าย โทร ขนาด ประเภท น้ำมันเครื่อง หล่อลื่น ผู้ใช้ ขายคืน สายจด',
+    /average|daily|per day|last year|history|to date|points|account|\bno\b(?!\.? of)|number(?! of)|\bid\b|\bref\b|odo|mileage|pump|nozzle|\btel\b|\bdays\b|tariff|size|export|engine oil|lubric|จำนวนวัน/i,
   ),
   demand: phrases('พลังไฟฟ้าสูงสุด ความต้องการ กิโลวาร์', /demand|\bkw\b|kvar|กิโลวัตต์(?! ?-?(ชั่ว|ชม))|กว\./i),
   multiplier: phrases('ตัวคูณ', /multipl|\bct\b|meter (constant|factor)/i),
   price: phrases(
     'ราคา อัตรา หน่วยละ ลิตรละ บาท/ /ลิตร /หน่วย ต่อลิตร ต่อหน่วย',
-    /price|\brate\b|@|(\/|\bper) ?(l|kwh|kg|unit|m[3³])/i,
+    /price|\brate\b|@|\s[x×*%]$|(\/|\bper) ?(l|kwh|kg|unit|m[3³])/i,
   ),
   money: phrases(
     'บาท เงิน ภาษี มูลค่า ค่าพลังงาน ค่าไฟ ค่าน้ำ ค่าบริการ ชำระ ส่วนลด ทั้งสิ้น',
@@ -35,7 +35,7 @@ export const ROLES = {
     /read(ing)?\b|\bprev|\b(present|opening|closing)\b|^(current|start|end|ครั้งนี้|ปัจจุบัน)$/i,
   ),
   usage: phrases(
-    'จำนวน ปริมาณ ที่ใช้ ใช้ไป น้ำใช้ พลังงานไฟฟ้า หน่วย ลิตร ลบ.ม',
+    'จำนวน ปริมาณ ที่ใช้ ใช้ไป น้ำใช้ ใช้น้ำ พลังงานไฟฟ้า หน่วย ลิตร ลบ.ม',
     /consum|usage|\bused\b|\bunits\b|energy|[km]wh|volume|\bvol\b|quantity|\bqty\b|lit(re|er)|\bltr|gallons|\bm[3³]|weight|\bkg\b/i,
   ),
 };
@@ -57,6 +57,7 @@ export const isBillWording = phrases(
   'รวม เงิน วันที่ จำนวน หน่วย บาท ราคา',
   /total|amount|date|price|bill|invoice|receipt|kwh/i,
 );
+export const isOtherCharge = phrases('ค่าเช่า ส่วนกลาง จอดรถ', /\brent|common area|parking/i);
 export const isHistory = phrases('ประวัติ ย้อนหลัง', /history|previous months|past \d+ months/i);
 
 /** "หน่วย" is a kWh on one bill and a cubic metre on another. */
