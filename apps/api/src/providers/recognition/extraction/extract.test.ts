@@ -153,6 +153,7 @@ describe('water', () => {
     ['litres that only the meter reveals', [...readings, 'จำนวนน้ำใช้  25,000'], '25000 L'],
     ['a round thousand with no unit', ['การประปา', 'จำนวนน้ำใช้  25,000'], '25000 null'],
     ['a unit that ends a sentence', ['Water supplied this month was 80 m3.'], '80 m3'],
+    ['a unit as the heading', ['Description|Cubic metres|Rate|Amount', 'Water|1,785|27.50|49,087.50'], '1785 m3'],
     ['English', ['Water consumption  84 m3', 'Same month last year  91 m3'], '84 m3'],
   ])('reads %s', (_name, lines, expected) => {
     expect(used(lines)).toBe(expected);

@@ -35,8 +35,8 @@ export const ROLES = {
     /read(ing)?\b|\bprev|\b(present|opening|closing)\b|^(current|start|end|ครั้งนี้|ปัจจุบัน)$/i,
   ),
   usage: phrases(
-    'จำนวน ปริมาณ ที่ใช้ ใช้ไป น้ำใช้ ใช้น้ำ พลังงานไฟฟ้า หน่วย ลิตร ลบ.ม',
-    /consum|usage|\bused\b|\bunits\b|energy|[km]wh|volume|\bvol\b|quantity|\bqty\b|lit(re|er)|\bltr|gallons|\bm[3³]|weight|\bkg\b/i,
+    'จำนวน ปริมาณ ที่ใช้ ใช้ไป น้ำใช้ ใช้น้ำ พลังงานไฟฟ้า หน่วย ลิตร ลบ.ม ลูกบาศก์ ปริมาตร น้ำหนัก กิโลกรัม',
+    /consum|usage|\bused\b|\bunits\b|energy|[km]wh|volume|\bvol\b|quantity|\bqty\b|lit(re|er)|\bltr|cubic|\bcu\.? ?m\b|\bm[3³]|weight|\bkg\b/i,
   ),
 };
 export type Role = keyof typeof ROLES;
