@@ -1,8 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { ENTERED, monthly, OFFICE_BILLS, run, sources, YEAR } from '../../../test/calculating';
 import { sampleOrganizations } from '../../../test/cases';
 import { entryOf, inventoryOf } from '../../../test/inventory';
-import { monthsIn, rangeOf } from '../../calculation/dates';
-import { sourcesFor } from '../../catalog/catalog';
 import { entryInputSchema } from '../../contract/entries';
 import { CALCULATORS, calculatorsFor, findCalculator } from './calculators';
 import { describeWorking } from './describe';
@@ -10,69 +9,9 @@ import { overlappedEstimates, recalculations, rivalsOf } from './estimates';
 import { askedFields, evaluate } from './evaluate';
 import { paperOf } from './share';
 
-const { assessment: YEAR } = inventoryOf([]);
-const sources = sourcesFor(YEAR);
-
-const run = (factorId, id, inputs = {}, { dates = null, entries = [], assessment = YEAR, paidThb = null } = {}) => {
-  const source = sources.get(factorId);
-  expect(calculatorsFor(source, source.categories[0])).toContain(findCalculator(id));
-  return evaluate(findCalculator(id), inputs, { source, assessment, entries, dates }, paidThb);
-};
 const one = (...args) => run(...args).amounts[0];
 
-const monthly = (figures, fields = {}) =>
-  monthsIn(rangeOf(YEAR)).flatMap(({ from, to }, month) =>
-    figures[month]
-      ? entryOf({ factorId: 'electricity', quantity: figures[month], from, to, ...fields }, month + 1)
-      : [],
-  );
-const OFFICE_BILLS = monthly(['6900', '7400', '8800', '9900', '9600', '8900', '', '', '8700', '8500', '8000', '7600']);
-
 describe('the sample organizations need no arithmetic', () => {
-  const typed = (quantity, unit) => (factorId) => [{ factorId, quantity, unit }];
-  const by = (id, inputs, dates) => (factorId, assessment) => run(factorId, id, inputs, { assessment, dates }).amounts;
-  const follows = (factorId) => [{ factorId }];
-  const ENTERED = {
-    office: [
-      () => [...OFFICE_BILLS, ...run('electricity', 'missing_months', {}, { entries: OFFICE_BILLS }).amounts],
-      by('baht_price', { baht: '102400', price: '32' }),
-      typed('6', 'kg'),
-      typed('2', 'kg'),
-      by('people_days', { days: '245' }),
-      by('flights', { route: 'CNX', trips: '12' }),
-      by('commuting', { people: '10', km: '12.5', days: '245' }),
-      typed('180', 'ream-A4-80-gsm'),
-      by('recurring', { amount: '30', per: 'week' }),
-      follows,
-      follows,
-    ],
-    'food-factory': [
-      by('time_of_use', { onPeak: '520', offPeak: '720', unit: 'MWh' }),
-      by('meter_readings', { previous: '10450', latest: '12980', multiplier: '40' }),
-      () => [{ factorId: 'memo_own_solar', quantity: '150000' }],
-      typed('120', '48-kg-cylinder'),
-      typed('18000', 'L'),
-      typed('2400', 'L'),
-      by('top_up', { added: '35', charge: '120' }),
-      by('count_size', { pieces: '4', size: '10', unit: 'lb' }),
-      by('wastewater_cod', { volume: '9000', cod: '1800' }),
-    ],
-    restaurant: [
-      by('bill', { quantity: '4100' }, { from: '2025-12-16', to: '2026-01-15' }),
-      by('bill', { quantity: '52300' }, { from: '2026-01-16', to: '2026-12-15' }),
-      by('bill', { quantity: '3900' }, { from: '2026-12-16', to: '2027-01-15' }),
-      typed('96', '15-kg-cylinder'),
-      typed('1200', 'kg'),
-      typed('310', 'L'),
-      typed('1150000', 'L'),
-      typed('14', 't'),
-      typed('84000', 'THB'),
-      follows,
-      follows,
-      follows,
-    ],
-  };
-
   test.each(sampleOrganizations)(
     '$id',
     ({ id, paperwork, expected, periodStart, periodEnd, scopeMode, employeeCount }) => {
