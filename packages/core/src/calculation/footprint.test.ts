@@ -148,6 +148,15 @@ test('a result carries its working and citation', () => {
   expect(formatCitation(lines[0], source, translators.en)).toMatch(/^UK DESNZ, .* \(Foreign stand-in\)$/);
 });
 
+test.each([
+  ['paper_office', '10', 'ream-A4-80-gsm', 'en', '10 reams × 2.4948 kg/ream × 2.1020 kg/kg = 52.440696 kg'],
+  ['paper_office', '10', 'ream-A4-80-gsm', 'th', '10 รีม × 2.4948 กก./รีม × 2.1020 กก./กก. = 52.440696 กก.'],
+  ['hotel_thailand', '1', 'room-night', 'en', '1 room-night × 43.4 kg/room-night = 43.4 kg'],
+])('one of a unit is not plural: %s, %s %s, %s', (factorId, quantity, unit, locale, working) => {
+  const [{ lines, source }] = footprintOf([{ factorId, quantity, unit }]).cards;
+  expect(formatArithmetic(lines[0], source, translators[locale])).toBe(working);
+});
+
 describe('against BigInt arithmetic', () => {
   const decimalUpTo = (digits, places) =>
     fc

@@ -1,7 +1,7 @@
 import type { Text } from './text';
 
 /** `name` is what people call the unit, for pickers; `symbol` follows a figure. */
-export type UnitText = { name: Text; symbol: Text };
+type UnitText = { name: Text; symbol: Text };
 
 const unit = (en: string, th: string, symbolEn = en, symbolTh = th): UnitText => ({
   name: { en, th },
@@ -53,3 +53,25 @@ export const unitTexts = {
 } satisfies Record<string, UnitText>;
 
 export type UnitId = keyof typeof unitTexts;
+
+/** The English symbols that are plural words. Thai has no plural forms. */
+const SINGULARS: Partial<Record<UnitId, string>> = {
+  '7-kg-cylinder': 'cylinder (7 kg)',
+  '15-kg-cylinder': 'cylinder (15 kg)',
+  '48-kg-cylinder': 'cylinder (48 kg)',
+  'ream-A4-80-gsm': 'ream',
+  'ream-A4-70-gsm': 'ream',
+  'ream-A3-80-gsm': 'ream',
+  'sheet-A4-80-gsm': 'sheet',
+  mile: 'mile',
+  'nautical-mile': 'nautical mile',
+  'person-day': 'person-day',
+  'person-hour': 'person-hour',
+  'room-night': 'room-night',
+};
+
+/** The symbol for one of a unit, as in "1 ream" and "kg/ream". */
+export const singularOf = (id: UnitId): Text => {
+  const { en, th } = unitTexts[id].symbol;
+  return { en: SINGULARS[id] ?? en, th };
+};
