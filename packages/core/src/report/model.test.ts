@@ -187,3 +187,12 @@ test('an entry shows its arithmetic, citation, editor and evidence', () => {
     evidence: ['March.pdf (SHA-256 01234567)', 'Document not yet uploaded'],
   });
 });
+
+test('a finalized report lists the exclusions that were stored, not what today’s questions give', () => {
+  const inventory = finalized(inventoryOf([kwh('1000')]));
+  const stored = [{ scope: 1, category: null, subject: 'A question since removed', reason: 'Answered No' }];
+  const final = { ...inventory.final, exclusions: { en: stored, th: [] } };
+  const { rows } = sectionOf({ ...inventory, final }, 'Exclusions').table;
+  expect(rows).toHaveLength(1);
+  expect(rows[0]).toEqual(expect.arrayContaining(['A question since removed', 'Answered No']));
+});
