@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createStore } from 'zustand/vanilla';
 
-export type Network = {
+type Network = {
   /** The device has some connection. */
   connected: boolean;
   /** The last call got as far as our server. */

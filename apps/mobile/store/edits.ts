@@ -2,7 +2,7 @@ import type { Inventory } from '@footprint/core/contract/assessments';
 import type { AnswerFields, DecisionFields, Editor, EntryPatch, EntryUpdate, NewEntry, StepOne } from './device/editor';
 import { running } from './sync';
 
-export type { EntryPatch, NewEntry, StepOne };
+export type { EntryPatch, NewEntry };
 
 // An edit shows at once and needs no network. It throws a RequestError for a value that the server would refuse.
 

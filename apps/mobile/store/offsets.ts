@@ -37,7 +37,7 @@ export const useCertificate = (assessmentId: string): UseQueryResult<Certificate
     queryFn: async () => certificateSchema.parse((await api.get(`/assessments/${assessmentId}/certificate`)).data),
   });
 
-export type OrderStep =
+type OrderStep =
   | { step: 'place'; input: Omit<OrderInput, 'assessmentId'> }
   | { step: 'pay'; orderId: string; paymentToken: string }
   | { step: 'cancel'; orderId: string };

@@ -18,7 +18,7 @@ import { restoreLanguage, useLanguage } from './language';
 import { running, startSync, stopSync, useSync } from './sync';
 import { unsentWork } from './unsentWork';
 
-export type Session = {
+type Session = {
   status: 'loading' | 'signedOut' | 'signedIn';
   user: User | null;
   organization: Organization | null;

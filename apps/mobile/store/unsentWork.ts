@@ -1,5 +1,5 @@
 /** Something besides edits that waits on the device for the server, such as an upload. */
-export type UnsentWork = {
+type UnsentWork = {
   count: (userId: string) => number | Promise<number>;
   clear: (userId: string) => void | Promise<void>;
 };

@@ -29,7 +29,7 @@ const uploadSchema = z.object({
   /** Why the server said no. The file then stays, unsent, until the user removes it. */
   refusal: z.nullable(errorCodeField),
 });
-export type Upload = z.infer<typeof uploadSchema>;
+type Upload = z.infer<typeof uploadSchema>;
 
 const ROW = 'upload/';
 const BASE_TIMEOUT_MS = 15_000;

@@ -8,7 +8,7 @@ export type Authored = Pick<RecordRow, 'kind' | 'id' | 'body' | 'updatedAt' | 'e
 };
 
 export type Standing = Entry | DeletedEntry | Answer | Decision;
-export type Records = { entries: (Entry | DeletedEntry)[]; answers: Answer[]; decisions: Decision[] };
+type Records = { entries: (Entry | DeletedEntry)[]; answers: Answer[]; decisions: Decision[] };
 
 export const authoredRecords = (tx: Db): SelectQueryBuilder<Tables, 'records', Authored> =>
   tx

@@ -12,7 +12,7 @@ import { Server } from './server';
 import type { Member } from './view';
 import { Workspace, type Snapshot } from './workspace';
 
-export type DeviceParts = {
+type DeviceParts = {
   storage: Storage;
   http: AxiosInstance;
   /** The device's own clock, however wrong. */

@@ -6,7 +6,7 @@ import { editSchema } from '@footprint/core/contract/sync';
 import * as z from 'zod/mini';
 
 const stepOneEditSchema = z.object({ kind: z.literal('assessment'), id: z.string(), body: assessmentInputSchema });
-export const localEditSchema = z.union([editSchema, stepOneEditSchema]);
+const localEditSchema = z.union([editSchema, stepOneEditSchema]);
 
 /** An edit that the server has yet to answer or, with `notKept`, one whose author has yet to dismiss the answer. */
 export const queuedSchema = z.object({

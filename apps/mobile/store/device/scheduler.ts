@@ -4,7 +4,7 @@ const REFRESH_EVERY_MS = 30_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-export type Work = {
+type Work = {
   push: () => Promise<void>;
   pull: (id: string) => Promise<void>;
   refresh: () => Promise<void>;

@@ -11,7 +11,7 @@ import { saysTheSame, targetOf, type Version } from './records';
 import type { Replica } from './replica';
 
 export type Member = { user: Pick<User, 'id' | 'displayName'>; organization: Organization | null };
-export type Earlier = Pick<Inventory, 'previous' | 'baseYear'>;
+type Earlier = Pick<Inventory, 'previous' | 'baseYear'>;
 type Lists = Pick<Inventory, 'entries' | 'answers' | 'decisions'>;
 
 const keep = <T>(old: T | undefined, next: T): T => (old !== undefined && shallow(old, next) ? old : next);

@@ -42,8 +42,7 @@ export const readMonthName = (word: string): number | undefined => MONTH_NUMBERS
 /** No common-era year that we take comes near 2400, so a larger one is Buddhist. */
 export const commonEraYear = (year: number): number => (year > 2400 ? year - BUDDHIST_ERA_OFFSET : year);
 
-export type DateReading =
-  { kind: 'blank' } | { kind: 'value'; value: IsoDate } | { kind: 'refused'; problem: ProblemCode };
+type DateReading = { kind: 'blank' } | { kind: 'value'; value: IsoDate } | { kind: 'refused'; problem: ProblemCode };
 
 /** Year, month and day from three fields: year first, month name first, or the Thai order of day first. */
 const arrange = (fields: string[]): string[] => {

@@ -11,7 +11,7 @@ export type Exact = Decimal;
 export type DecimalString = string;
 export type Figure = Exact | DecimalString;
 
-export const ZERO = new Exact(0);
+const ZERO = new Exact(0);
 
 export const sum = (figures: readonly Figure[]): Exact =>
   figures.reduce<Exact>((total, figure) => total.plus(figure), ZERO);

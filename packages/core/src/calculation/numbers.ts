@@ -56,7 +56,7 @@ const whyUnreadable = (text: string): ProblemCode => {
   return /^[\d., '’]+$/.test(text) && /\d/.test(text) ? 'number_grouping' : 'number_unreadable';
 };
 
-export type NumberOptions = {
+type NumberOptions = {
   /** The device's decimal mark. Where it is a comma, `1,500` and `1.500` could each mean two things. */
   decimalMark?: string;
   limits?: NumberLimits;

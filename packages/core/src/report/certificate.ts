@@ -1,6 +1,7 @@
 import { formatDate } from '../calculation/dateText';
 import { Exact, product, type Figure } from '../calculation/decimal';
 import { formatExact, formatTonnes } from '../calculation/format';
+import { groupBy } from '../calculation/groupBy';
 import type { Inventory } from '../contract/assessments';
 import { certificateKindsOf, type CertificateKind, type OffsetOrder } from '../contract/offsets';
 import { formatBaht, formatCredits } from '../contract/pricing';
@@ -101,10 +102,8 @@ const apart = ({ summary: { beside }, t }: Context): CertificateBlock[] =>
 
 /** Subjects that were left out for one reason share a row. */
 const exclusions = ({ summary, t }: Context): CertificateBlock[] => {
-  const subjects = new Map<string, string[]>();
-  for (const { subject, reason } of summary.exclusions)
-    subjects.set(reason, [...(subjects.get(reason) ?? []), subject]);
-  const pairs = [...subjects].map(([reason, names]): Pair => [reason, names.join('; ')]);
+  const byReason = groupBy(summary.exclusions, ({ reason }) => reason);
+  const pairs = [...byReason].map(([reason, rows]): Pair => [reason, rows.map(({ subject }) => subject).join('; ')]);
   const list: CertificateBlock =
     pairs.length > 0 ? { kind: 'facts', pairs } : { kind: 'note', text: t(texts.noExclusions) };
   return [heading(t(texts.exclusions)), list];

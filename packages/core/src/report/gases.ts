@@ -8,7 +8,7 @@ const KYOTO_GASES = { CO2: 'CO₂', CH4: 'CH₄', N2O: 'N₂O', HFCs: 'HFCs', PF
 
 export const gasName = (gas: Gas): string => (gas === 'HCFCs' ? gas : KYOTO_GASES[gas]);
 
-export type GasSplit = {
+type GasSplit = {
   /** All seven, with null for a gas that no source emits. */
   gases: { name: string; emitted: { massKg: DecimalString; kg: DecimalString } | null }[];
   notSplitKg: DecimalString;

@@ -2,9 +2,9 @@ import type { Assessment } from '../contract/assessments';
 import { differencesFrom, type Difference } from '../guidance/change';
 
 /** Why a period's total cannot be read against the others. A new edition of the factors is normal, and is not one. */
-export type Unlikeness = Exclude<Difference, 'factors' | 'sources'> | 'overlap';
+type Unlikeness = Exclude<Difference, 'factors' | 'sources'> | 'overlap';
 
-export type TrendPoint = { assessment: Assessment; unlike: Unlikeness[] };
+type TrendPoint = { assessment: Assessment; unlike: Unlikeness[] };
 
 const unlikeness = (assessment: Assessment, other: Assessment): Unlikeness[] =>
   differencesFrom({ assessment }, { ...other, cards: [] }).filter(

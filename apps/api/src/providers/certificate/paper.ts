@@ -18,7 +18,7 @@ const LINES_KEPT_TOGETHER = 4;
 export const PAGE = { left: 56, width: 483, top: 84, bottom: 782 };
 
 export type Face = { size: number; color: string; bold?: boolean };
-export type Cell = { text: string; face: Face; x?: number; width?: number; align?: 'center' | 'right' };
+type Cell = { text: string; face: Face; x?: number; width?: number; align?: 'center' | 'right' };
 
 export const lineHeightOf = (face: Face): number => face.size * LINE_HEIGHT;
 

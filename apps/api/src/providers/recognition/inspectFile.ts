@@ -4,7 +4,7 @@ import type { Defect } from './inspection.worker';
 import type { DocumentFile } from './recognizer';
 import { createWorkerPool, workerScript } from './workerPool';
 
-export type Inspection =
+type Inspection =
   | { mime: string; extension: string }
   | { problem: Defect | 'file_empty' | 'file_too_large' | 'file_type' | 'recognition_busy' };
 

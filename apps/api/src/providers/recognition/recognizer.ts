@@ -3,7 +3,7 @@ import type { Scan } from '@footprint/core/contract/documents';
 
 export type DocumentFile = { bytes: Uint8Array; mime: string };
 
-export type ScanOutcome = { scan: Scan } | { problem: 'recognition_busy' | 'recognition_failed' };
+type ScanOutcome = { scan: Scan } | { problem: 'recognition_busy' | 'recognition_failed' };
 
 /** Proposes a quantity, unit and date from a document that `inspectFile` has accepted. */
 export type Recognizer = {

@@ -15,7 +15,7 @@ type PoolOptions = {
 
 type Outcome<Result> = { result: Result } | { failure: 'busy' | 'failed' };
 
-export type WorkerPool<Job, Result> = { run: (job: Job) => Promise<Outcome<Result>>; close: () => Promise<void> };
+type WorkerPool<Job, Result> = { run: (job: Job) => Promise<Outcome<Result>>; close: () => Promise<void> };
 
 const IDLE_MS = 5 * 60_000;
 
