@@ -30,7 +30,7 @@ export const WelcomeScreen = ({ title, aside, children }: Props): ReactElement =
           <Txt tone="muted">{t(signInTexts.tagline)}</Txt>
         </Column>
         <Panel>
-          <Row wrap spread>
+          <Row wrap spread style={styles.heading}>
             <Txt variant="heading" role="heading">
               {title}
             </Txt>
@@ -43,4 +43,7 @@ export const WelcomeScreen = ({ title, aside, children }: Props): ReactElement =
   );
 };
 
-const styles = StyleSheet.create({ centre: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.lg } });
+const styles = StyleSheet.create({
+  heading: { rowGap: 0 },
+  centre: { flexGrow: 1, justifyContent: 'center', paddingBottom: space.lg },
+});

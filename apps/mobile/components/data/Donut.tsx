@@ -12,8 +12,8 @@ const LEAST_ARC = 2;
 
 /** Only a picture: the figures must stand beside it as text. It grows around a label in large type. */
 export const Donut = ({ slices, leastSize, children }: Props): ReactElement => {
-  const [labelWidth, setLabelWidth] = useState(0);
-  const size = Math.max(leastSize, labelWidth + 2 * (THICKNESS + space.sm));
+  const [labelDiagonal, setLabelDiagonal] = useState(0);
+  const size = Math.max(leastSize, labelDiagonal + 2 * (THICKNESS + space.xs));
   const centre = size / 2;
   const ring = { cx: centre, cy: centre, r: centre - THICKNESS / 2, fill: 'none', strokeWidth: THICKNESS };
   const circumference = 2 * Math.PI * ring.r;
@@ -38,7 +38,11 @@ export const Donut = ({ slices, leastSize, children }: Props): ReactElement => {
           ))}
         </Svg>
       </View>
-      <View onLayout={({ nativeEvent }) => setLabelWidth(Math.ceil(nativeEvent.layout.width))}>{children}</View>
+      <View
+        onLayout={({ nativeEvent: { layout } }) => setLabelDiagonal(Math.ceil(Math.hypot(layout.width, layout.height)))}
+      >
+        {children}
+      </View>
     </View>
   );
 };

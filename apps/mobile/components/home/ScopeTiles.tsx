@@ -49,6 +49,7 @@ export const ScopeTiles = ({ assessment }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  tile: { flexGrow: 1, minWidth: '30%', padding: space.md, borderRadius: radius.lg },
+  // The narrow right side lets three Thai figures share a row on a small phone.
+  tile: { flexGrow: 1, minWidth: '30%', padding: space.md, paddingRight: space.xs, borderRadius: radius.lg },
   absent: { marginTop: space.xs },
 });

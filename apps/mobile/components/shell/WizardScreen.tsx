@@ -27,7 +27,7 @@ export const WizardScreen = ({ step, ...screen }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  progress: { flex: 1, gap: 6 },
+  progress: { flex: 1, columnGap: 6 },
   segment: { flex: 1, height: 5, borderRadius: radius.pill, backgroundColor: colors.track },
   reached: { backgroundColor: colors.accent },
   count: { marginLeft: space.xs },
