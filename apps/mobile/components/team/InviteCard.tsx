@@ -46,17 +46,17 @@ export const InviteCard = ({ invite, online }: Props): ReactElement => {
 
   return (
     <Panel role="group" aria-label={code}>
-      <Row wrap spread top>
-        <Column>
+      <Column>
+        <Row wrap spread>
           <Txt variant="title" selectable testID="invite-code">
             {code}
           </Txt>
-          <Txt variant="caption" tone="muted">
-            {t(texts.validUntil, { date })}
-          </Txt>
-        </Column>
-        <TextLink tone="danger" label={t(texts.revoke)} disabled={!online} onPress={revoke} />
-      </Row>
+          <TextLink tone="danger" label={t(texts.revoke)} disabled={!online} onPress={revoke} />
+        </Row>
+        <Txt variant="caption" tone="muted">
+          {t(texts.validUntil, { date })}
+        </Txt>
+      </Column>
       <Row wrap>
         <Button
           grow

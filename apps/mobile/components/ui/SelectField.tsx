@@ -49,5 +49,5 @@ export const SelectField = <T extends string>({
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'space-between', gap: space.xs, paddingLeft: space.md + 2, paddingRight: space.sm },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, paddingVertical: space.xs },
 });

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
   icon: { marginRight: space.xs },
   multiline: { minHeight: 104, textAlignVertical: 'top', fontFamily: fonts.regular },
   empty: { fontFamily: fonts.regular },
-  suffix: { maxWidth: '50%', paddingLeft: space.xs, paddingRight: space.md },
+  suffix: { maxWidth: '60%', paddingLeft: space.xs, paddingRight: space.md },
 });
