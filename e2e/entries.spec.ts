@@ -179,7 +179,7 @@ test('a calculator keeps its working until she types over it', async ({ page, ow
   await test.step('a link opens a calculator on the entry that it corrects', async () => {
     await page.goto(`${step.step3}?card=diesel_b7_road&entry=${step.entryIds[0]}&tool=baht_price`);
     await expect(step.sheet().getByLabel('Amount paid (baht)')).toHaveValue('102400');
-    await step.sheet().getByLabel('Price of one (baht)').fill('32');
+    await step.sheet().getByLabel('Price per unit (baht)').fill('32');
     await step.press('Save');
     await expect(diesel).toContainText('Estimated: 102,400 baht ÷ 32 baht/L = 3,200 L');
     await step.typeTotal('diesel_b7_road', '3100');

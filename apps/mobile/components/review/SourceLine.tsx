@@ -1,5 +1,5 @@
 import type { Line } from '@footprint/core/calculation/line';
-import { formatArithmetic, formatCitation } from '@footprint/core/calculation/workingText';
+import { formatArithmetic, formatCitation, formatQuantity } from '@footprint/core/calculation/workingText';
 import type { Source } from '@footprint/core/catalog/types';
 import type { Entry } from '@footprint/core/contract/entries';
 import { describeWorking } from '@footprint/core/guidance/calculators/describe';
@@ -35,7 +35,11 @@ export const SourceLine = ({ line, source, entry, onPress }: Props): ReactElemen
               {working}
             </Txt>
           )}
-          <Txt variant="caption">{formatArithmetic(line, source, t)}</Txt>
+          <Txt variant="caption">
+            {source.countsTowards === 'memo'
+              ? formatQuantity(line.quantity, line.unit, t)
+              : formatArithmetic(line, source, t)}
+          </Txt>
           {!!line.ownFactorSource && (
             <Txt variant="caption" tone="muted">
               {formatCitation(line, source, t)}

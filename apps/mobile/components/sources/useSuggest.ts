@@ -1,3 +1,4 @@
+import { sourcesFor } from '@footprint/core/catalog/catalog';
 import type { Inventory } from '@footprint/core/contract/assessments';
 import { suggestionSchema } from '@footprint/core/contract/documents';
 import { takeSuggestions } from '@footprint/core/guidance/questions/answering';
@@ -39,7 +40,13 @@ export const useSuggest = ({ assessment, organization }: Inventory, onTicked: ()
     }
     if (!data) return null;
     const count = data.add.length;
-    const message = count > 0 ? t(texts.suggestedCount, { count }) : t(texts.nothingToSuggest);
+    // Named, since the rows that were ticked may be far down the checklist.
+    const catalog = sourcesFor(assessment);
+    const sources = data.add
+      .flatMap(({ factorId }) => catalog.get(factorId) ?? [])
+      .map(({ name }) => t(name))
+      .join(' · ');
+    const message = count > 0 ? t(texts.suggestedCount, { count, sources }) : t(texts.nothingToSuggest);
     return { tone: 'accent', icon: 'suggest', message };
   };
 

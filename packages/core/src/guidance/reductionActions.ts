@@ -28,7 +28,7 @@ export const reductionActions: Record<SourceKind, readonly Text[]> = {
     ),
     action(
       'Set air conditioners a degree or two warmer, put them on timers, and have filters and coils cleaned.',
-      'ตั้งแอร์ให้อุ่นขึ้นหนึ่งถึงสององศา ตั้งเวลาปิด และล้างแผ่นกรองกับคอยล์ตามรอบ',
+      'ปรับอุณหภูมิแอร์ขึ้นหนึ่งถึงสององศา ตั้งเวลาปิด และล้างแผ่นกรองกับคอยล์ตามรอบ',
     ),
     action(
       'Replace the longest-running lights, air conditioners and motors with LED and inverter models. If the roof is yours, get a quote for solar.',

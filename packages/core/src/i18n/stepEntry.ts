@@ -52,7 +52,7 @@ export const entryTexts = defineTexts({
   notePrompt: { en: 'Note (optional)', th: 'หมายเหตุ (ไม่บังคับ)' },
 
   factorFrom: { en: 'Factor: %{citation}', th: 'ค่าการปล่อย: %{citation}' },
-  biogenic: { en: 'Biogenic CO₂, reported apart: %{kg} kg', th: 'CO₂ ชีวภาพ รายงานแยก: %{kg} กก.' },
+  biogenic: { en: 'Biogenic CO₂, reported apart: %{kg} kg', th: 'CO₂ จากชีวมวล รายงานแยก: %{kg} กก.' },
   otherFactors: { en: 'With other factors and units: %{kg} kg in all', th: 'รวมค่าการปล่อยและหน่วยอื่นแล้วเป็น %{kg} กก.' },
 
   stale: {
@@ -126,7 +126,7 @@ export const monthTexts = defineTexts({
 /** The sheet for a bill or a calculator. */
 export const billTexts = defineTexts({
   editEntry: { en: 'Edit the entry', th: 'แก้ไขรายการ' },
-  covers: { en: 'Covers', th: 'ช่วงที่ใช้' },
+  covers: { en: 'Covers', th: 'เป็นยอดของช่วงไหน' },
   exactDates: { en: 'The dates on the bill', th: 'ระบุวันที่ตามบิล' },
   firstDay: { en: 'First day', th: 'ตั้งแต่วันที่' },
   lastDay: { en: 'Last day', th: 'ถึงวันที่' },
@@ -165,7 +165,7 @@ export const ownFactorTexts = defineTexts({
     en: 'Such as a supplier’s certificate. The report prints it.',
     th: 'เช่น ใบรับรองจากผู้ขาย ข้อความนี้จะแสดงในรายงาน',
   },
-  biogenic: { en: 'Biogenic CO₂, kg per %{unit} (optional)', th: 'CO₂ ชีวภาพ กก. ต่อ %{unit} (ไม่บังคับ)' },
+  biogenic: { en: 'Biogenic CO₂, kg per %{unit} (optional)', th: 'CO₂ จากชีวมวล กก. ต่อ %{unit} (ไม่บังคับ)' },
   biogenicHint: { en: 'Left blank, it stays %{factor}.', th: 'ถ้าเว้นว่างจะใช้ %{factor}' },
   earlier: {
     en: 'Your period starts before this factor came into force on %{date}. Keep it, unless you must match an older report.',

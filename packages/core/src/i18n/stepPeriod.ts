@@ -5,7 +5,7 @@ export const stepPeriodTexts = defineTexts({
   title: { en: 'Title', th: 'ชื่อการประเมิน' },
   period: { en: 'Period', th: 'ช่วงเวลา' },
   calendarYear: { en: '%{year}', th: 'ปี %{year}' },
-  fiscalYear: { en: 'Oct – Sep', th: 'ปีงบประมาณ' },
+  fiscalYear: { en: 'Oct – Sep', th: 'ต.ค. – ก.ย.' },
   otherPeriod: { en: 'Other', th: 'อื่น ๆ' },
   from: { en: 'From', th: 'ตั้งแต่' },
   to: { en: 'To', th: 'ถึง' },
@@ -24,7 +24,7 @@ export const stepPeriodTexts = defineTexts({
     th: 'คัดลอกคำตอบของปีที่แล้วมาให้แล้ว กรุณาตรวจว่ายังตรงอยู่',
   },
 
-  howFar: { en: 'How far do you want to go?', th: 'ต้องการประเมินละเอียดแค่ไหน' },
+  howFar: { en: 'How far do you want to go?', th: 'ต้องการประเมินครอบคลุมแค่ไหน' },
   explainScopes: { en: 'What are the scopes?', th: 'ขอบเขตที่ 1, 2, 3 คืออะไร' },
   recommended: { en: 'Recommended', th: 'แนะนำ' },
   scope3Kept: {
@@ -41,8 +41,8 @@ export const stepPeriodTexts = defineTexts({
     en: 'Last time used the other rule, so the two results will not compare fairly.',
     th: 'ครั้งก่อนใช้อีกเกณฑ์หนึ่ง ผลของสองครั้งจึงเทียบกันตรง ๆ ไม่ได้',
   },
-  boundaryNote: { en: 'Name them for the report (optional)', th: 'ระบุชื่อไว้ในรายงาน (ไม่บังคับ)' },
-  boundaryExample: { en: 'Head office and one pickup', th: 'เช่น สำนักงานใหญ่ และรถกระบะ 1 คัน' },
+  boundaryNote: { en: 'Name them for the report (optional)', th: 'สถานที่และรถที่นับ สำหรับแสดงในรายงาน (ไม่บังคับ)' },
+  boundaryExample: { en: 'Such as head office and one pickup', th: 'เช่น สำนักงานใหญ่ และรถกระบะ 1 คัน' },
   newWords: { en: 'New to these words?', th: 'คำที่อาจยังไม่คุ้น' },
   seeAlso: { en: 'See also', th: 'ดูเพิ่มเติม' },
   whatIs: { en: 'What does “%{term}” mean?', th: '“%{term}” คืออะไร' },
@@ -82,8 +82,8 @@ export const modeNames = defineTexts({
 
 export const modeMeanings = defineTexts({
   '12': {
-    en: 'Fuel you burn, gas that leaks and electricity you buy. The least that the standard asks for.',
-    th: 'เชื้อเพลิงที่ใช้ ก๊าซที่รั่ว และไฟฟ้าที่ซื้อ เป็นขั้นต่ำที่มาตรฐานกำหนด',
+    en: 'Fuel you burn, aircon gas that leaks and electricity you buy. The least that the standard asks for.',
+    th: 'น้ำมัน แก๊ส น้ำยาแอร์ที่เติม และไฟฟ้า เป็นขั้นต่ำที่มาตรฐานกำหนด',
   },
   '123': {
     en: 'Adds travel, purchases, deliveries and waste. Choose this if a customer asked for it.',

@@ -28,7 +28,10 @@ export const reviewTexts = defineTexts({
   },
 
   bySource: { en: 'By source', th: 'แยกตามแหล่งปล่อย' },
-  tapForWorking: { en: 'In tCO₂e. Tap any figure for its arithmetic.', th: 'หน่วย tCO₂e แตะตัวเลขเพื่อดูวิธีคำนวณ' },
+  tapForWorking: {
+    en: 'In tonnes of CO₂e. Tap any figure for its arithmetic.',
+    th: 'หน่วยเป็นตัน CO₂e แตะตัวเลขเพื่อดูวิธีคำนวณ',
+  },
   showMore: { en: 'Show %{count} more', th: 'แสดงอีก %{count} รายการ' },
   noValue: { en: 'No value yet', th: 'ยังไม่ได้กรอก' },
   noSources: { en: 'No source is chosen yet.', th: 'ยังไม่ได้เลือกแหล่งปล่อย' },
@@ -39,12 +42,12 @@ export const reviewTexts = defineTexts({
   edition: { en: 'Factor edition %{version}', th: 'ค่าการปล่อยฉบับ %{version}' },
   alsoBiogenic: {
     en: 'It also gave off %{kg} kg of biogenic CO₂, reported beside the scopes.',
-    th: 'แหล่งนี้ยังปล่อย CO₂ จากชีวมวล %{kg} กก. ซึ่งรายงานแยกจากขอบเขต',
+    th: 'แหล่งนี้ยังปล่อย CO₂ จากชีวมวล %{kg} กก. ซึ่งรายงานแยกและไม่นับในยอดรวม',
   },
   seeEntries: { en: 'See the entries', th: 'ดูรายการและเอกสาร' },
   editEntries: { en: 'Edit the entries', th: 'แก้ไขรายการ' },
 
-  beside: { en: 'Reported beside the scopes', th: 'รายงานแยกจากขอบเขต' },
+  beside: { en: 'Reported beside the scopes', th: 'รายงานแยกจากยอดรวม' },
   besideNote: { en: 'None of these is in the total.', th: 'รายการเหล่านี้ไม่นับในยอดรวม' },
   biogenicNote: {
     en: 'CO₂ from wood, charcoal and the biofuel in diesel and gasohol. Plants took it from the air, so the standard reports it apart.',
@@ -59,8 +62,8 @@ export const reviewTexts = defineTexts({
     th: 'เป็นข้อมูลประกอบสำหรับผู้อ่าน ไม่นำไปบวกหรือหักจากคาร์บอนฟุตพริ้นท์',
   },
   marketBasedNote: {
-    en: 'Scope 2 with the electricity under renewable certificates counted as zero. The total uses the location-based figure.',
-    th: 'ขอบเขตที่ 2 เมื่อนับไฟฟ้าส่วนที่มีใบรับรองพลังงานหมุนเวียนเป็นศูนย์ ส่วนยอดรวมใช้ค่าแบบอิงพื้นที่',
+    en: 'Scope 2 with the electricity under renewable certificates counted as zero. The total counts all of your electricity, which is called location-based.',
+    th: 'ขอบเขตที่ 2 เมื่อนับไฟฟ้าส่วนที่มีใบรับรองพลังงานหมุนเวียนเป็นศูนย์ ส่วนยอดรวมยังนับไฟฟ้าทุกหน่วย ซึ่งเรียกว่าแบบอิงพื้นที่',
   },
   marketBasedWorking: {
     en: '%{scope2Kg} kg − %{coveredKg} kg under certificates = %{kg} kg',
@@ -106,7 +109,10 @@ export const reviewTexts = defineTexts({
 
 export const checkTexts = defineTexts({
   toCheck: { en: { one: '1 thing to check', other: '%{count} things to check' }, th: 'มี %{count} เรื่องที่ควรตรวจ' },
-  leftOpenCount: { en: { one: '1 check left open', other: '%{count} checks left open' }, th: 'ค้างไว้ %{count} เรื่อง' },
+  leftOpenCount: {
+    en: { one: '1 check left open', other: '%{count} checks left open' },
+    th: 'มี %{count} เรื่องที่ยังค้างตรวจ',
+  },
   confirmedCount: {
     en: { one: '1 check confirmed', other: '%{count} checks confirmed' },
     th: 'ยืนยันว่าถูกต้องแล้ว %{count} เรื่อง',
@@ -149,11 +155,11 @@ export const finalizeTexts = defineTexts({
   zeroIsAValue: { en: 'If none was used, enter 0.', th: 'ถ้าไม่ได้ใช้เลย ให้กรอก 0' },
   enterValue: { en: 'Enter a value', th: 'กรอกค่า' },
   removeSource: { en: 'Remove this source', th: 'ลบแหล่งนี้ออก' },
-  checkOf: { en: 'Check %{number} of %{total}', th: 'เรื่องที่ %{number} จาก %{total}' },
+  checkOf: { en: 'Check %{number} of %{total}', th: 'เรื่องที่ควรตรวจ %{number} จาก %{total}' },
   ready: { en: 'Ready to finalize?', th: 'พร้อมยืนยันผลแล้วใช่ไหม' },
   locks: {
-    en: 'Finalizing locks the entries and the factors. You can reopen it until you buy credits for it.',
-    th: 'เมื่อยืนยันผลแล้ว รายการและค่าการปล่อยจะถูกล็อก คุณเปิดแก้ไขใหม่ได้จนกว่าจะซื้อคาร์บอนเครดิต',
+    en: 'Finalizing locks the entries and the factors. You can reopen it unless you have bought carbon credits to offset it.',
+    th: 'เมื่อยืนยันผลแล้ว รายการและค่าการปล่อยจะถูกล็อก แต่ยังเปิดแก้ไขใหม่ได้ หากยังไม่ได้ซื้อคาร์บอนเครดิตมาชดเชย',
   },
   finalizeNow: { en: 'Finalize now', th: 'ยืนยันผลเลย' },
   finalizedBy: { en: 'Finalized by %{name} on %{date}.', th: 'ยืนยันผลโดย %{name} เมื่อ %{date}' },

@@ -1,7 +1,7 @@
 import { defineTexts } from './text';
 
 export const stepSourcesTexts = defineTexts({
-  heading: { en: 'What causes emissions?', th: 'มีแหล่งปล่อยอะไรบ้าง' },
+  heading: { en: 'What causes emissions?', th: 'อะไรปล่อยคาร์บอนบ้าง' },
   views: { en: 'How to choose sources', th: 'วิธีเลือกแหล่งปล่อย' },
   questions: { en: 'Questions', th: 'คำถาม' },
   checklist: { en: 'Checklist', th: 'เลือกเอง' },
@@ -11,13 +11,13 @@ export const stepSourcesTexts = defineTexts({
   sources: { en: { one: '1 source', other: '%{count} sources' }, th: '%{count} แหล่งปล่อย' },
 
   aboutPeriod: {
-    en: 'Answer for %{range}. Tap all that apply, and skip what you like.',
-    th: 'ตอบตามที่เกิดขึ้นในช่วง %{range} เลือกได้หลายตัวเลือก และข้ามข้อใดก็ได้',
+    en: 'Answer for %{range}. You may skip a question: the report lists it as not assessed.',
+    th: 'ตอบตามที่เกิดขึ้นในช่วง %{range} ข้อที่ข้ามไป รายงานจะระบุว่าไม่ได้ประเมิน',
   },
   yes: { en: 'Yes', th: 'ใช่' },
   no: { en: 'No', th: 'ไม่' },
   unsure: { en: 'Not sure', th: 'ไม่แน่ใจ' },
-  remindLater: { en: 'We’ll remind you at Review.', th: 'แอปจะเตือนอีกครั้งในขั้นสรุปผล' },
+  remindLater: { en: 'We’ll remind you at Review.', th: 'แอปจะเตือนอีกครั้งในหน้าดูผล' },
   more: { en: 'More…', th: 'ดูเพิ่ม…' },
   nothingYet: { en: 'Nothing is counted until you choose above.', th: 'ยังไม่ได้นับข้อนี้ จนกว่าจะเลือกตัวเลือกด้านบน' },
   added: { en: 'Added: %{sources}', th: 'เพิ่มแล้ว: %{sources}' },
@@ -61,10 +61,11 @@ export const stepSourcesTexts = defineTexts({
   suggested: { en: 'Suggested', th: 'แนะนำ' },
   suggestedCount: {
     en: {
-      one: 'Ticked 1 source that organizations like yours usually have. Untick it if you don’t.',
-      other: 'Ticked %{count} sources that organizations like yours usually have. Untick any that you don’t.',
+      one: 'Ticked 1 source that organizations like yours usually have: %{sources}. Untick it if you don’t.',
+      other:
+        'Ticked %{count} sources that organizations like yours usually have: %{sources}. Untick any that you don’t.',
     },
-    th: 'เลือกให้แล้ว %{count} แหล่งที่องค์กรแบบเดียวกันมักมี ข้อใดไม่มีให้กดเอาออก',
+    th: 'เลือกให้แล้ว %{count} แหล่งที่องค์กรแบบเดียวกันมักมี ได้แก่ %{sources} ข้อใดไม่มีให้กดเอาออก',
   },
   nothingToSuggest: {
     en: 'Nothing to add: your choices already cover the usual sources.',

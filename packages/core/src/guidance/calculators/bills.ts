@@ -22,10 +22,10 @@ export const bahtPrice = defineCalculator({
   estimated: true,
   fields: {
     baht: { kind: 'number', label: { en: 'Amount paid (baht)', th: 'ยอดเงินที่จ่าย (บาท)' } },
-    unit: { kind: 'unit', label: { en: 'Sold in', th: 'ซื้อขายเป็น' } },
+    unit: { kind: 'unit', label: { en: 'Sold in', th: 'หน่วยที่ซื้อ' } },
     price: {
       kind: 'number',
-      label: { en: 'Price of one (baht)', th: 'ราคาต่อหน่วย (บาท)' },
+      label: { en: 'Price per unit (baht)', th: 'ราคาต่อหน่วย (บาท)' },
       hint: {
         en: 'Take it from any receipt. If the amount includes VAT, so must the price.',
         th: 'ดูจากใบเสร็จใบใดก็ได้ ถ้ายอดเงินรวม VAT ให้ใช้ราคาที่รวม VAT ด้วย',

@@ -23,8 +23,8 @@ export type Fix = { label: string } & (
 const texts = defineTexts({
   openEntry: { en: 'Open this entry', th: 'เปิดรายการนี้' },
   openCard: { en: 'See the entries', th: 'ดูรายการทั้งหมด' },
-  changeUnit: { en: 'It is in %{unit}', th: 'หน่วยที่ถูกคือ %{unit}' },
-  changeQuantity: { en: 'It should be %{quantity}', th: 'ที่ถูกคือ %{quantity}' },
+  changeUnit: { en: 'It is in %{unit}', th: 'แก้หน่วยเป็น %{unit}' },
+  changeQuantity: { en: 'It should be %{quantity}', th: 'แก้เป็น %{quantity}' },
   remove: { en: 'Remove %{bill}', th: 'ลบ %{bill}' },
   removeCopy: { en: 'Keep only one', th: 'เก็บไว้รายการเดียว' },
   removeEstimate: { en: 'Remove the estimate', th: 'ลบค่าประมาณ' },

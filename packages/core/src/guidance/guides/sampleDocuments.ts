@@ -14,7 +14,7 @@ export const sampleDocuments = {
     rows: [
       [
         { label: printed('เลขอ่านครั้งหลัง', 'Latest reading'), value: '48,640' },
-        { label: printed('เลขอ่านครั้งก่อน', 'Last reading'), value: '40,210' },
+        { label: printed('เลขอ่านครั้งก่อน', 'Previous reading'), value: '40,210' },
         { label: printed('จำนวนหน่วย', 'Units used'), value: '8,430', mark: 'take' },
       ],
       [{ label: printed('รวมเงินที่ต้องชำระ', 'Amount due'), value: '฿39,452.40', mark: 'never' }],

@@ -6,7 +6,7 @@ export const electricity: Question = {
   scope: 2,
   category: 's2_electricity',
   topic: 'electricity',
-  ask: { en: 'Do your premises use mains electricity?', th: 'สถานที่ทำงานใช้ไฟฟ้าจากการไฟฟ้าหรือไม่' },
+  ask: { en: 'Do your premises use mains electricity?', th: 'ที่ทำงานใช้ไฟจากการไฟฟ้าหรือไม่' },
   hint: {
     en: 'Say yes even if the landlord bills you, or it is part of the rent.',
     th: 'จ่ายผ่านเจ้าของอาคาร หรือรวมอยู่ในค่าเช่า ก็ตอบว่าใช่',

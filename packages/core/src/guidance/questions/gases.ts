@@ -8,7 +8,7 @@ export const refrigerant: Question = {
   topic: 'cooling',
   ask: {
     en: 'Was gas added to an air conditioner, fridge or cold room?',
-    th: 'มีการเติมน้ำยาแอร์ ตู้เย็น หรือห้องเย็นหรือไม่',
+    th: 'มีการเติมน้ำยาให้แอร์ ตู้เย็น หรือห้องเย็นหรือไม่',
   },
   hint: {
     en: 'Only top-ups in this period count, those in company cars too. Cleaning alone does not.',
