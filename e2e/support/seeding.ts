@@ -4,7 +4,7 @@ import { latestCatalog, sourcesFor } from '@footprint/core/catalog/catalog';
 import { MAX_EDITS_PER_BATCH } from '@footprint/core/contract/sync';
 import { newDraft, stamp, type Client } from '../../apps/api/test/client';
 
-export const YEAR_2026 = { periodStart: '2026-01-01', periodEnd: '2026-12-31' };
+const YEAR_2026 = { periodStart: '2026-01-01', periodEnd: '2026-12-31' };
 
 const MONTHS = monthsIn({ from: YEAR_2026.periodStart, to: YEAR_2026.periodEnd });
 

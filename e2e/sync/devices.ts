@@ -28,7 +28,7 @@ const bytesOf = (rows: Iterable<[string, string]>) =>
   [...rows].reduce((total, [key, value]) => total + Buffer.byteLength(key + value), 0);
 
 /** AsyncStorage in memory, with Android's two limits and a power cord. */
-export class MemoryStorage {
+class MemoryStorage {
   rows = new Map<string, string>();
   capacityBytes = Infinity;
   bytesWritten = 0;

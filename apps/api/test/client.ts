@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 export const PASSWORD = 'correct horse battery';
 
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- a test reads whichever fields it asserts on
-export type Reply = { status: number; body: any; headers: Headers };
+type Reply = { status: number; body: any; headers: Headers };
 
 /** Calls the API as one person. A reply's body is parsed JSON, or the bytes of a file. */
 export const clientOf = (url: string, token?: string, headers: Record<string, string> = {}) => {

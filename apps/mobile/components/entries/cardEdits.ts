@@ -23,7 +23,7 @@ export const attempt = (t: Translate, edit: () => void): boolean => {
 };
 
 /** What every new entry of a card starts from. */
-export const startOf = (at: CardRef, source: Source): NewEntry => {
+const startOf = (at: CardRef, source: Source): NewEntry => {
   const entries = currentEntries(at);
   return {
     factorId: source.id,
@@ -50,7 +50,7 @@ export const removeEntries = (at: CardRef, source: Source, entries: readonly Ent
   if (currentEntries(at).length === 0) addEntries(at.assessmentId, [blank]);
 };
 
-export type Details = Pick<Entry, 'site' | 'note' | 'ownFactor'> & { documentIds?: string[] };
+type Details = Pick<Entry, 'site' | 'note' | 'ownFactor'> & { documentIds?: string[] };
 
 /**
  * A bill is always a new entry, so that two colleagues' bills never overwrite each other. Only a total for the whole

@@ -3,7 +3,7 @@ import type { IconName } from './icons';
 
 export const SCOPE_ICONS: Record<Scope, IconName> = { 1: 'fire', 2: 'electricity', 3: 'truck' };
 
-export const CATEGORY_ICONS: Record<Category, IconName> = {
+const CATEGORY_ICONS: Record<Category, IconName> = {
   s1_stationary: 'fire',
   s1_mobile: 'fuel',
   s1_fugitive: 'snowflake',

@@ -2,7 +2,7 @@ import type { Answer } from '../contract/responses';
 import { bySite } from './coverage';
 import { blankEntry, selectedCards, sourceOfCard, type BlankEntry, type Selection } from './selection';
 
-export type CarriedOver = { entries: BlankEntry[]; answers: Pick<Answer, 'id' | 'value' | 'choices' | 'reason'>[] };
+type CarriedOver = { entries: BlankEntry[]; answers: Pick<Answer, 'id' | 'value' | 'choices' | 'reason'>[] };
 
 /** "Start from last year": its answers, and one blank entry for each source and site. Never a figure or a factor. */
 export const carryOver = (lastYear: Selection, assessment: Selection['assessment']): CarriedOver => ({

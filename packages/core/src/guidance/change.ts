@@ -33,7 +33,7 @@ export type Difference = keyof typeof differenceTexts;
 
 type Totalled = Pick<PeriodResult, 'scopeMode' | `scope${Scope}Kg`>;
 
-export type TotalChange = {
+type TotalChange = {
   /** Those that both periods cover. */
   scopes: Scope[];
   beforeKg: DecimalString;

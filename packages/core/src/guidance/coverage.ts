@@ -22,7 +22,7 @@ export const isMetered = (source: Source): boolean =>
 /** "Plant" and "plant " are one site. No label is a site too. */
 export const siteKey = (site: string | null): string => (site ?? '').trim().replace(/\s+/g, ' ').toLowerCase();
 
-export type SiteEntries = { key: string; site: string | null; entries: Entry[] };
+type SiteEntries = { key: string; site: string | null; entries: Entry[] };
 
 /** One card's entries by site, the unnamed site first. */
 export const bySite = (entries: readonly Entry[]): SiteEntries[] => {

@@ -23,7 +23,7 @@ export type TermId =
   | 'carbon_neutral'
   | 'verification';
 
-export type GlossaryEntry = { name: Text; meaning: Text; seeAlso: TermId[] };
+type GlossaryEntry = { name: Text; meaning: Text; seeAlso: TermId[] };
 
 /** Thai names follow TGO's guidance where it has one. */
 export const glossary: Record<TermId, GlossaryEntry> = {

@@ -1,4 +1,5 @@
 import { cardKey, followsOthers } from '../calculation/card';
+import { groupBy } from '../calculation/groupBy';
 import { sourceOf } from '../calculation/footprint';
 import { existsIn, sourcesFor } from '../catalog/catalog';
 import type { Category, Source } from '../catalog/types';
@@ -21,14 +22,7 @@ export type SelectionChange = {
 /** The entries of each selected card, by its key, whatever the scope mode shows. */
 export const selectedCards = ({ assessment, entries }: Selection): Map<string, Entry[]> => {
   const sources = sourcesFor(assessment);
-  const cards = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const key = cardKey(sourceOf(sources, entry.factorId), entry.category);
-    const siblings = cards.get(key);
-    if (siblings) siblings.push(entry);
-    else cards.set(key, [entry]);
-  }
-  return cards;
+  return groupBy(entries, (entry) => cardKey(sourceOf(sources, entry.factorId), entry.category));
 };
 
 /** The source of a card key, if this assessment's catalog and country have it. */

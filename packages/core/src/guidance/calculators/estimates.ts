@@ -25,7 +25,7 @@ export const rivalsOf = (amount: Amount, site: string | null, entries: readonly 
   ...(amount.working?.estimated ? [] : overlappedEstimates({ ...amount, site }, entries, period)),
 ];
 
-export type Recalculation = { entry: Entry; amount: Amount };
+type Recalculation = { entry: Entry; amount: Amount };
 
 /** One card's calculated entries that would now come out otherwise, because other bills or the period changed. */
 export const recalculations = (

@@ -48,7 +48,7 @@ const OUTSIDE_PERIOD: Refusal = {
 };
 
 /** Either is empty. */
-export type Evaluation = { amounts: Amount[]; refusals: Refusal[] };
+type Evaluation = { amounts: Amount[]; refusals: Refusal[] };
 
 const refused = (...refusals: Refusal[]): Evaluation => ({ amounts: [], refusals });
 

@@ -9,7 +9,7 @@ import { raise } from './raise';
 
 export type InventoryCheck = (inventory: Inventory) => Finding[];
 
-export const usedCards = ({ footprint }: Inventory): Card[] =>
+const usedCards = ({ footprint }: Inventory): Card[] =>
   footprint.cards.filter((card) => !isEmpty(card) && card.baseQuantity !== '0');
 
 /** The fuels that a vehicle counted by distance could also have been counted by. */

@@ -1,6 +1,7 @@
 import type { Card } from '../../calculation/card';
 import { daysIn, rangeOf, type DateRange } from '../../calculation/dates';
 import { Exact } from '../../calculation/decimal';
+import { groupBy } from '../../calculation/groupBy';
 import type { Inventory } from '../../contract/assessments';
 import type { Entry } from '../../contract/entries';
 import type { Finding } from '../../contract/responses';
@@ -33,16 +34,9 @@ export type CardCheck = (ledger: Ledger) => Finding[];
 
 export const entriesOf = (bills: readonly Bill[]): Entry[] => bills.map((bill) => bill.entry);
 
-export const groupsOf = <T>(items: readonly T[], keyOf: (item: T) => string): T[][] => {
-  const groups = new Map<string, T[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return [...groups.values()];
-};
+export const groupsOf = <T>(items: readonly T[], keyOf: (item: T) => string): T[][] => [
+  ...groupBy(items, keyOf).values(),
+];
 
 const compare = (a: string, b: string): number => Number(a > b) - Number(a < b);
 

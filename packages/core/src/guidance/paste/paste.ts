@@ -9,9 +9,9 @@ import { BLANK, tableOf, yearsMeant, type Cell, type Table } from './cells';
 
 const MAX_CHARACTERS = 5000;
 
-export type PastedMonth = { month: IsoMonth; quantity: DecimalString };
+type PastedMonth = { month: IsoMonth; quantity: DecimalString };
 
-export type PasteReading =
+type PasteReading =
   | {
       kind: 'months';
       months: PastedMonth[];
@@ -19,7 +19,7 @@ export type PasteReading =
     }
   | { kind: 'refused'; reason: Text; /** The cell at fault, as pasted. */ cell: string | null };
 
-export type PasteOptions = {
+type PasteOptions = {
   period: Period;
   unit: UnitId;
   /** Where figures with no month names start. The period's first month by default. */

@@ -48,7 +48,7 @@ export const QUESTIONS: Question[] = [
   sales.investments,
 ];
 
-export type QuestionGroup = {
+type QuestionGroup = {
   /** Scopes 1 and 2; the Scope 3 questions that the sector usually answers with yes; the rest of Scope 3. */
   id: 'opening' | 'likely' | 'unlikely';
   questions: Question[];
