@@ -8,7 +8,7 @@ import { earlierFactor, isFarFromCatalog } from '@footprint/core/guidance/cardEn
 import { commonTexts } from '@footprint/core/i18n/common';
 import { problemTexts } from '@footprint/core/i18n/errors';
 import { ownFactorTexts } from '@footprint/core/i18n/stepEntry';
-import { unitTexts } from '@footprint/core/i18n/units';
+import { singularOf } from '@footprint/core/i18n/units';
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Button } from '@/components/ui/Button';
@@ -43,7 +43,7 @@ export const OwnFactorSheet = ({ source, frame, appliesTo, value, mixed, onSave,
   const [draft, setDraft] = useState(initial);
   const [tried, setTried] = useState(false);
   const { factor, origin, biogenic } = draft;
-  const unit = t(unitTexts[source.baseUnit].symbol);
+  const unit = t(singularOf(source.baseUnit));
   const required = tried ? t(problemTexts.required) : undefined;
 
   const save = (): void => {

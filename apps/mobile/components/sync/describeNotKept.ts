@@ -1,12 +1,11 @@
 import { rangeOf } from '@footprint/core/calculation/dates';
 import { formatRange } from '@footprint/core/calculation/dateText';
-import { formatExact } from '@footprint/core/calculation/format';
+import { formatQuantity } from '@footprint/core/calculation/workingText';
 import { catalogs } from '@footprint/core/catalog/catalog';
 import { errorTexts } from '@footprint/core/i18n/errors';
 import { syncTexts } from '@footprint/core/i18n/sync';
 import { scopeModeTexts, terms } from '@footprint/core/i18n/terms';
 import { translators, type Locale } from '@footprint/core/i18n/text';
-import { unitTexts } from '@footprint/core/i18n/units';
 import type { NotKept } from '@/store/notices';
 
 type Parts = (string | null | undefined)[];
@@ -27,7 +26,7 @@ const partsOf = ({ edit, factorId }: NotKept, locale: Locale): Parts => {
       const { quantity, unit, from, to, site, note, ownFactor } = edit.body;
       return [
         sourceName(edit.body.factorId, locale),
-        quantity && unit ? `${formatExact(quantity)} ${t(unitTexts[unit].symbol)}` : t(syncTexts.blank),
+        quantity && unit ? formatQuantity(quantity, unit, t) : t(syncTexts.blank),
         from && to && formatRange({ from, to }, locale),
         site,
         ownFactor && t(terms.ownFactor, { source: `${ownFactor.kgCO2ePerBaseUnit}, ${ownFactor.source}` }),
