@@ -1,3 +1,5 @@
+import { commonTexts } from '@footprint/core/i18n/common';
+import type { Translate } from '@footprint/core/i18n/text';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
@@ -28,6 +30,15 @@ export const confirm = (question: Question): Promise<boolean> =>
       resolve(confirmed);
     };
     useFeedback.setState({ question: { ...question, answer } });
+  });
+
+/** Asks before typed text is lost. */
+export const confirmDiscard = (t: Translate): Promise<boolean> =>
+  confirm({
+    title: t(commonTexts.discardTitle),
+    confirmLabel: t(commonTexts.discard),
+    cancelLabel: t(commonTexts.keepEditing),
+    destructive: true,
   });
 
 /** Shows a toast for a few seconds. */

@@ -34,9 +34,7 @@ export const CardActions = memo(({ at, source, category, plain, byMonth, open }:
           {!byMonth && (isMetered(source) || !plain) && (
             <Button grow variant="secondary" icon="calendar" label={t(entryTexts.byMonth)} onPress={opener('months')} />
           )}
-          {(isMetered(source) || !plain) && (
-            <Button grow variant="secondary" icon="add" label={t(entryTexts.addBill)} onPress={opener(bill.id)} />
-          )}
+          <Button grow variant="secondary" icon="add" label={t(entryTexts.addBill)} onPress={opener(bill.id)} />
           <ScanButton assessmentId={at.assessmentId} cardKey={at.cardKey} />
           <Button grow variant="secondary" icon="more" label={t(entryTexts.more)} onPress={opener('more')} />
         </Row>

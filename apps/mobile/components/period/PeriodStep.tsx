@@ -15,7 +15,7 @@ import { Notice } from '@/components/ui/Notice';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
 import { errorCodeOf } from '@/lib/requestError';
-import { confirm, notify } from '@/store/feedback';
+import { confirmDiscard, notify } from '@/store/feedback';
 import { useTranslate } from '@/store/language';
 import { BoundaryChoice } from './BoundaryChoice';
 import { ModeChoice } from './ModeChoice';
@@ -56,13 +56,7 @@ export const PeriodStep = (props: Props): ReactElement => {
   const leave = async (): Promise<void> => {
     const goHome = (): void => router.dismissTo('/');
     if (inventory && valid) return saveThen(goHome);
-    const discard = {
-      title: t(commonTexts.discardTitle),
-      confirmLabel: t(commonTexts.discard),
-      cancelLabel: t(commonTexts.keepEditing),
-      destructive: true,
-    };
-    if (Object.keys(edits).length === 0 || (await confirm(discard))) goHome();
+    if (Object.keys(edits).length === 0 || (await confirmDiscard(t))) goHome();
   };
 
   const next = (

@@ -8,7 +8,7 @@ import { useCovered } from '@/components/shell/useCovered';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { Txt } from '@/components/ui/Txt';
-import { confirm, useFeedback } from '@/store/feedback';
+import { confirmDiscard, useFeedback } from '@/store/feedback';
 import { useTranslate } from '@/store/language';
 import { colors, column, GUTTER, space } from '@/theme';
 import { SheetFrame } from './SheetFrame';
@@ -40,13 +40,7 @@ export const Sheet = ({ title, onClose, leading, footer, dirty, tall, children }
   const maxHeight = room - insets.top - space.xl;
 
   const close = async (): Promise<void> => {
-    const question = {
-      title: t(commonTexts.discardTitle),
-      confirmLabel: t(commonTexts.discard),
-      cancelLabel: t(commonTexts.keepEditing),
-      destructive: true,
-    };
-    if (!dirty || (await confirm(question))) onClose();
+    if (!dirty || (await confirmDiscard(t))) onClose();
   };
 
   const backdrop = (
