@@ -10,7 +10,7 @@ import { entryInputSchema } from '../../contract/entries';
 import { previousPeriod } from '../../contract/periods';
 import { finalizeBlocker } from '../../contract/status';
 import { changeFrom } from '../change';
-import { generator, machinery, vehicles } from '../questions/energy';
+import { generator, machinery, vehicles } from '../questions/fuels';
 import { cardsUnder } from '../questions/progress';
 
 const bills = (month, figure) => monthly('electricity', withMonth(OFFICE_KWH, month, figure));

@@ -1,5 +1,6 @@
 import type { Inventory } from '../../contract/assessments';
 import * as energy from './energy';
+import * as fuels from './fuels';
 import * as gases from './gases';
 import * as land from './land';
 import * as purchases from './purchases';
@@ -10,12 +11,12 @@ import type { Question } from './types';
 /** Every question, commonest first. */
 export const QUESTIONS: Question[] = [
   energy.electricity,
-  energy.vehicles,
+  fuels.vehicles,
   gases.refrigerant,
   gases.septic,
-  energy.generator,
-  energy.heating,
-  energy.machinery,
+  fuels.generator,
+  fuels.heating,
+  fuels.machinery,
   land.fertiliser,
   land.livestock,
   land.rice,
